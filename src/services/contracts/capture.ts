@@ -1,0 +1,8 @@
+import type { View } from "react-native";
+
+export interface CardCapture {
+  /** Pixels per layout point in a capture: a view is laid out at its pixel size over this. */
+  readonly pixelRatio: number;
+  /** Draws a mounted view into a temporary JPEG of exactly that many pixels, with no metadata. */
+  captureView(view: View, pixels: { width: number; height: number }): Promise<string>;
+}
