@@ -1,0 +1,40 @@
+import { aroundHero, inRows, sideBySide, topToBottom, type Family } from "./families";
+import { evenSizes, heroDominates, noneDwarfed, type Rule } from "./rules";
+
+/** Of the layouts that suit a count, the first is its default. */
+export const LAYOUT_IDS = [
+  "single",
+  "split",
+  "stacked",
+  "trio",
+  "hero+2",
+  "grid",
+  "hero+grid",
+] as const;
+
+export type LayoutId = (typeof LAYOUT_IDS)[number];
+
+export type Layout = { counts: number[]; family: Family; rule: Rule; hasHero?: boolean };
+
+export const LAYOUTS: Record<LayoutId, Layout> = {
+  single: { counts: [1], family: sideBySide, rule: () => 0 },
+  split: { counts: [2], family: sideBySide, rule: noneDwarfed },
+  stacked: { counts: [2], family: topToBottom, rule: noneDwarfed },
+  trio: { counts: [3], family: inRows, rule: evenSizes },
+  "hero+2": { counts: [3], family: aroundHero, rule: heroDominates, hasHero: true },
+  grid: { counts: [4, 5, 6], family: inRows, rule: evenSizes },
+  "hero+grid": { counts: [4, 5, 6], family: aroundHero, rule: heroDominates, hasHero: true },
+};
+
+/** The default comes first. */
+export function layoutsFor(count: number): LayoutId[] {
+  return LAYOUT_IDS.filter((id) => LAYOUTS[id].counts.includes(count));
+}
+
+/** The layout to carry on with after the number of photos has changed. */
+export function layoutForCount(current: LayoutId, count: number): LayoutId {
+  const choices = layoutsFor(count);
+  if (choices.includes(current)) return current;
+  const hero = choices.find((id) => LAYOUTS[id].hasHero && LAYOUTS[current].hasHero);
+  return hero ?? choices[0] ?? "single";
+}
