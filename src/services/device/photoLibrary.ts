@@ -1,0 +1,92 @@
+import { Asset, AssetField, MediaType, Query, type AssetMetadata } from "expo-media-library";
+import pLimit from "p-limit";
+import pTimeout from "p-timeout";
+import { Platform } from "react-native";
+
+import type { PhotoLibrary } from "../contracts/photoLibrary";
+import { connectivity } from "./connectivity";
+import { photoAccess } from "./photoAccess";
+import { readTags } from "./photoTags";
+import type { LibraryPhoto, PhotoFacts } from "@/outing/model";
+
+const READ_LIMIT = { milliseconds: 15_000 };
+const DOWNLOAD_LIMIT = { milliseconds: 60_000 };
+const { CREATION_TIME, MEDIA_TYPE } = AssetField;
+
+const fewAtATime = pLimit(4);
+
+const allImages = () => new Query().eq(MEDIA_TYPE, MediaType.IMAGE);
+
+type Listing = Pick<AssetMetadata, "id" | "filename" | "width" | "height" | "creationTime">;
+
+const photoFrom = ({ id, filename, width, height, creationTime }: Listing): LibraryPhoto => ({
+  assetId: id,
+  fileName: filename ?? "",
+  width: width ?? 0,
+  height: height ?? 0,
+  // An unknown time is stored as null, 0 or less, all of which sort after the real ones.
+  libraryTime: creationTime && creationTime > 0 ? creationTime : null,
+});
+
+async function describe(id: string): Promise<LibraryPhoto> {
+  // Always a new Asset: on iOS an old one keeps answering for a deleted photo.
+  const asset = new Asset(id);
+  const [shape, filename, creationTime] = await Promise.all([
+    asset.getShape(),
+    // This rejects for a nameless photo, which a listing gives as null.
+    asset.getFilename().catch(() => null),
+    asset.getCreationTime(),
+  ]);
+  return photoFrom({ id, filename, creationTime, width: 0, height: 0, ...shape });
+}
+
+async function readFacts(photo: LibraryPhoto): Promise<PhotoFacts> {
+  const asset = new Asset(photo.assetId);
+  // Android measures the file here if its listing had no size.
+  const [shape, tags] = await Promise.all([asset.getShape(), readTags(asset)]);
+  if (!shape) throw new Error(`${photo.fileName} is not a readable image`);
+  return { ...photo, ...shape, ...tags };
+}
+
+const isInCloud = async (assetId: string) =>
+  Platform.OS === "ios" && new Asset(assetId).getIsInCloud();
+
+export const photoLibrary: PhotoLibrary = {
+  ...photoAccess,
+
+  async listPage({ offset, limit, from, to }) {
+    const query = allImages().orderBy({ key: CREATION_TIME, ascending: false });
+    // Exclusive bounds a millisecond out, since iOS compares finer times than it reports.
+    if (from !== undefined || to !== undefined) {
+      query.gt(CREATION_TIME, Math.max(Math.ceil(from ?? 0) - 1, 0));
+    }
+    if (to !== undefined) query.lt(CREATION_TIME, Math.floor(to) + 1);
+    return (await query.offset(offset).limit(limit).exeForMetadata()).map(photoFrom);
+  },
+
+  async oldestTime() {
+    const dated = allImages().gt(CREATION_TIME, 0).orderBy({ key: CREATION_TIME, ascending: true });
+    const [oldest] = await dated.limit(1).exeForMetadata();
+    return oldest?.creationTime ?? null;
+  },
+
+  readFacts: (photo) => fewAtATime(() => pTimeout(readFacts(photo), READ_LIMIT)),
+
+  async find(assetId) {
+    // Touching a photo before access is settled, as on a restored iPhone, would prompt for it.
+    if ((await photoAccess.currentAccess()) === "refused") return null;
+    return describe(assetId).catch(() => null);
+  },
+
+  isInCloud,
+
+  async download(assetId) {
+    if (!(await isInCloud(assetId))) return;
+    if (!connectivity.isOnline()) throw new Error("A cloud photo cannot be fetched offline");
+    // Asking for the file is what fetches it.
+    await pTimeout(new Asset(assetId).getUri(), DOWNLOAD_LIMIT);
+  },
+
+  // expo-image loads a library id at the size of its view.
+  uriOf: (assetId) => assetId,
+};
