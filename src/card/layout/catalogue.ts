@@ -17,7 +17,7 @@ export type LayoutId = (typeof LAYOUT_IDS)[number];
 export type Layout = { counts: number[]; family: Family; rule: Rule; hasHero?: boolean };
 
 export const LAYOUTS: Record<LayoutId, Layout> = {
-  single: { counts: [1], family: sideBySide, rule: () => 0 },
+  single: { counts: [1], family: inRows, rule: () => 0 },
   split: { counts: [2], family: sideBySide, rule: noneDwarfed },
   stacked: { counts: [2], family: topToBottom, rule: noneDwarfed },
   trio: { counts: [3], family: inRows, rule: evenSizes },

@@ -11,6 +11,8 @@ function breakIntoRows(tiles: Block[], maxRows: number, maxPerRow = MAX_PER_ROW)
   const ways: Block[][] = [];
   const fewest = Math.max(1, tiles.length - (maxRows - 1) * maxPerRow);
   for (let count = fewest; count <= Math.min(maxPerRow, tiles.length); count++) {
+    // The map ends its row: elsewhere in it, the sizes are the same and the photos are parted.
+    if (tiles.slice(0, count - 1).some((tile) => tile.hasMap)) break;
     const first = row(tiles.slice(0, count));
     for (const rest of breakIntoRows(tiles.slice(count), maxRows - 1, maxPerRow)) {
       ways.push([first, ...rest]);

@@ -1,8 +1,8 @@
 import { heightAt, mapTile, photoTile, type Block } from "./blocks";
 import { layoutForCount, LAYOUTS, type LayoutId } from "./catalogue";
-import { area, place, type Collage, type Fit } from "./place";
-import { excess, type Rule } from "./rules";
-import { blemish, jogs } from "./taste";
+import { place, type Collage, type Fit } from "./place";
+import { tidy, type Rule } from "./rules";
+import { blemish, jogs, type Brief } from "./taste";
 import { clamp } from "@/utils/numbers";
 
 export type LayoutRequest = {
@@ -14,43 +14,54 @@ export type LayoutRequest = {
   withMap: boolean;
 };
 
-type Problem = LayoutRequest & { minHeight: number; rule: Rule };
+type Problem = Brief & { withMap: boolean; minHeight: number; rule: Rule };
 type Trial = { arrangement: Block; fit: Fit; collage: Collage; breach: number; cost: number };
 
 const MIN_HEIGHT_SHARE = 0.88;
 const MIN_PHOTO_SIDE = 170;
 const MIN_MAP_SIDE = 220;
-const MAX_MAP_SHARE = 0.5;
 /** In a collage smaller than a square of this side, the minimum sides shrink with it. */
 const FULL_SIDE = 930;
 const HERO_WEIGHT = 4;
 
-const FINALISTS = 5;
-const MAX_FINALISTS = 12;
-const STEPS = [0.24, 0.12, 0.06, 0.03, 0.01];
+const SHORTLIST = 5;
+const FINALISTS = 2;
+const COARSE_STEPS = [0.27, 0.09];
+const FINE_STEPS = [0.04, 0.02, 0.008];
+const MOVES_PER_STEP = 3;
 /** About the crop that it takes to mend a breach, for ranking arrangements before tuning. */
 const MENDING_COST = 0.4;
+const SMALLEST_GAIN = 1e-4;
 
 /** Lays out up to six photos and the map. A layout that doesn't suit the count is replaced. */
 export function layoutCard(request: LayoutRequest): Collage {
   const { width, maxHeight, withMap } = request;
   const height = Math.floor(maxHeight);
   // A photo whose size couldn't be read gets a square frame.
-  const aspects = request.aspects.map((aspect) => (aspect > 0 ? clamp(aspect, 0.1, 10) : 1));
+  const aspects = request.aspects.map((aspect) =>
+    Number.isFinite(aspect) && aspect > 0 ? clamp(aspect, 0.1, 10) : 1,
+  );
   if (aspects.length === 0) {
     return { frames: [], map: withMap ? { x: 0, y: 0, w: width, h: height } : null, height };
   }
 
-  const { counts, family, rule, hasHero } = LAYOUTS[layoutForCount(request.layout, aspects.length)];
-  if (!counts.includes(aspects.length))
+  const {
+    counts,
+    family,
+    rule,
+    hasHero = false,
+  } = LAYOUTS[layoutForCount(request.layout, aspects.length)];
+  if (!counts.includes(aspects.length)) {
     throw new RangeError(`No layout holds ${aspects.length} photos`);
+  }
   const scale = Math.min(1, Math.sqrt(width * height) / FULL_SIDE);
   const photos = aspects.map((aspect, index) =>
     photoTile(aspect, Math.round(MIN_PHOTO_SIDE * scale), hasHero && index === 0 ? HERO_WEIGHT : 1),
   );
   const map = withMap ? mapTile(Math.round(MIN_MAP_SIDE * scale)) : null;
   const minHeight = Math.ceil(maxHeight * MIN_HEIGHT_SHARE);
-  return search(family(photos, map), { ...request, aspects, minHeight, maxHeight: height, rule });
+  const problem = { aspects, width, minHeight, maxHeight: height, withMap, hasHero, rule };
+  return search(family(photos, map), problem);
 }
 
 function search(arrangements: Block[], problem: Problem): Collage {
@@ -60,66 +71,83 @@ function search(arrangements: Block[], problem: Problem): Collage {
     .map((arrangement) => sketch(arrangement, problem))
     .sort((a, b) => a.cost - b.cost);
 
-  let best: Trial | undefined;
-  for (const [rank, sketched] of ranked.slice(0, MAX_FINALISTS).entries()) {
-    if (rank >= FINALISTS && best?.breach === 0) break;
-    const tuned = tune(sketched, problem);
-    if (!best || beats(tuned, best)) best = tuned;
+  const shortlist = ranked.slice(0, SHORTLIST).map((trial) => tune(trial, COARSE_STEPS, problem));
+  if (shortlist.every(({ breach }) => breach > 0)) {
+    const lawful = firstLawful(ranked, problem);
+    if (lawful) shortlist.push(tune(lawful, COARSE_STEPS, problem));
   }
+  const [best] = shortlist
+    .sort(byMerit)
+    .slice(0, FINALISTS)
+    .map((trial) => tune(trial, FINE_STEPS, problem))
+    .sort(byMerit);
   if (!best) throw new RangeError(`No collage fits in ${width} × ${maxHeight}`);
   return best.collage;
 }
 
 /** The fit that crops least with the squarest map, solved in one pass. */
 function sketch(arrangement: Block, problem: Problem): Trial {
-  const { width, minHeight, maxHeight } = problem;
-  const height = clamp(Math.round(heightAt(arrangement, width)), minHeight, maxHeight);
+  const height = allowedHeight(heightAt(arrangement, problem.width), arrangement, problem);
   const trial = attempt(arrangement, { height, widen: 1, heighten: 1, pull: 0 }, problem);
   trial.cost += MENDING_COST * trial.breach;
   return trial;
 }
 
+/** For awkward shapes: the best arrangement that keeps the rules once shapes are ignored. */
+function firstLawful(ranked: Trial[], problem: Problem): Trial | null {
+  for (const { arrangement, fit } of ranked) {
+    const trial = attempt(arrangement, { ...fit, pull: 1 }, problem);
+    if (trial.breach === 0) return trial;
+  }
+  return null;
+}
+
 /** Trades a little crop for the rules and for looks, in ever smaller steps. */
-function tune({ arrangement, fit }: Trial, problem: Problem): Trial {
+function tune({ arrangement, fit }: Trial, steps: number[], problem: Problem): Trial {
   let best = attempt(arrangement, fit, problem);
   best.cost += jogs(best.collage);
-  for (const step of STEPS) {
-    let from;
-    do {
-      from = best;
-      for (const nearby of neighbours(from.fit, step, problem)) {
+  for (const step of steps) {
+    for (let move = 0; move < MOVES_PER_STEP; move++) {
+      const from = best;
+      for (const nearby of neighbours(from, step, problem)) {
         const trial = attempt(arrangement, nearby, problem);
         if (!beats(trial, best)) continue;
         trial.cost += jogs(trial.collage);
         if (beats(trial, best)) best = trial;
       }
-    } while (best !== from);
+      if (best === from) break;
+    }
   }
   return best;
 }
 
-function neighbours(fit: Fit, step: number, { minHeight, maxHeight, withMap }: Problem): Fit[] {
+function neighbours({ arrangement, fit }: Trial, step: number, problem: Problem): Fit[] {
   const fits: Fit[] = [];
   for (const change of [step, -step]) {
-    const height = clamp(Math.round(fit.height * (1 + change / 2)), minHeight, maxHeight);
+    const height = allowedHeight(fit.height * (1 + change / 2), arrangement, problem);
     const pull = clamp(fit.pull + change, 0, 1);
     if (height !== fit.height) fits.push({ ...fit, height });
     if (pull !== fit.pull) fits.push({ ...fit, pull });
-    if (!withMap) continue;
+    if (!problem.withMap) continue;
     fits.push({ ...fit, widen: fit.widen * Math.exp(change / 2) });
     fits.push({ ...fit, heighten: fit.heighten * Math.exp(change / 2) });
   }
   return fits;
 }
 
-function attempt(arrangement: Block, fit: Fit, problem: Problem): Trial {
-  const { width, maxHeight, aspects, rule } = problem;
-  const collage = place(arrangement, width, fit);
-  const mapShare = collage.map ? area(collage.map) / (width * fit.height) : 0;
-  const breach = rule(collage) + excess(mapShare, MAX_MAP_SHARE);
-  return { arrangement, fit, collage, breach, cost: blemish(collage, aspects, maxHeight) };
+function allowedHeight(height: number, arrangement: Block, { minHeight, maxHeight }: Problem) {
+  return clamp(Math.round(height), Math.max(minHeight, arrangement.minHeight), maxHeight);
 }
 
-/** Rules come before looks, and a gain too small to see is none. */
+function attempt(arrangement: Block, fit: Fit, problem: Problem): Trial {
+  const { width, aspects, rule } = problem;
+  const collage = place(arrangement, width, fit);
+  const breach = rule(collage) + tidy(collage, aspects, width);
+  return { arrangement, fit, collage, breach, cost: blemish(collage, problem) };
+}
+
+/** Rules come before looks. */
+const byMerit = (a: Trial, b: Trial) => a.breach - b.breach || a.cost - b.cost;
+
 const beats = (a: Trial, b: Trial) =>
-  a.breach === b.breach ? a.cost < b.cost - 1e-4 : a.breach < b.breach;
+  a.breach === b.breach ? a.cost < b.cost - SMALLEST_GAIN : a.breach < b.breach;
