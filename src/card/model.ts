@@ -31,3 +31,7 @@ export type Card = z.infer<typeof cardSchema>;
 
 /** An outing whole: what a card is drawn from, and what the editor holds as its draft. */
 export type Entry = { outing: Outing; photos: OutingPhoto[]; card: Card };
+
+export const CARD_SIZE = { width: 1080, height: 1440 } as const;
+export const CARD_MARGIN = 56;
+export const COLLAGE_WIDTH = CARD_SIZE.width - 2 * CARD_MARGIN;

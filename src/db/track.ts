@@ -25,3 +25,17 @@ export async function readPoints(sql: Reader, outingId: string): Promise<TrackPo
   );
   return readable(trackPointSchema, rows);
 }
+
+export const deletePointsAfter = (sql: Writer, outingId: string, t: number) =>
+  sql.run("DELETE FROM trackPoint WHERE outingId = ? AND t > ?", outingId, t);
+
+/** The stored fixes on either side of an instant. */
+export async function readPointsAround(sql: Reader, outingId: string, t: number) {
+  const nearest = (side: string) =>
+    sql.all(`SELECT * FROM trackPoint WHERE outingId = ? AND ${side} LIMIT 1`, outingId, t);
+  const rows = [
+    ...(await nearest("t < ? ORDER BY t DESC")),
+    ...(await nearest("t >= ? ORDER BY t")),
+  ];
+  return readable(trackPointSchema, rows);
+}

@@ -13,3 +13,15 @@ export const wallClockOf = ({ at, offsetMin }: Moment): Date =>
 /** The local date as days since 1970, so that dates can be compared and subtracted. */
 export const localDayOf = (moment: Moment) =>
   differenceInCalendarDays(wallClockOf(moment), new UTCDateMini(0));
+
+/** The local month, counted from January of year 0. */
+export function localMonthOf(moment: Moment): number {
+  const date = wallClockOf(moment);
+  return date.getFullYear() * 12 + date.getMonth();
+}
+
+/** The first midnight of a month so counted, as a wall clock. */
+export const monthStart = (month: number): Moment => ({
+  at: Date.UTC(Math.floor(month / 12), month % 12),
+  offsetMin: 0,
+});

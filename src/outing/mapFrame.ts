@@ -8,6 +8,8 @@ export type Point = { x: number; y: number };
 /** A north-up Web Mercator view. `worldWidth` is the length of 360° in the view's own units. */
 export type MapFrame = Size & { center: Position; worldWidth: number };
 
+export const WORLD_CENTRE: Position = { lat: 20, lon: 0 };
+
 const EQUATOR_M = 40_075_017;
 /** One spot is shown with this much of its surroundings. */
 const CLOSEST_SPAN_M = 400;
@@ -32,7 +34,7 @@ function longitudeArc(positions: readonly Position[]) {
 export function fitFrame(positions: readonly Position[], size: Size, padding: number): MapFrame {
   const { width, height } = size;
   if (positions.length === 0) {
-    return { width, height, center: { lat: 20, lon: 0 }, worldWidth: Math.max(width, height) };
+    return { width, height, center: WORLD_CENTRE, worldWidth: Math.max(width, height) };
   }
   const arc = longitudeArc(positions);
   const norths = positions.map(({ lat }) => northing(lat));

@@ -79,6 +79,7 @@ export type Outing = z.infer<typeof outingSchema>;
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 export type OutingPhoto = z.infer<typeof photoSchema>;
 export type Crop = z.infer<typeof cropSchema>;
+export type Place = Pick<OutingPhoto, "placeName" | "city">;
 
 export const WHOLE_PHOTO: Crop = { x: 0, y: 0, w: 1, h: 1 };
 
@@ -106,3 +107,26 @@ export type PhotoFacts = LibraryPhoto & {
 
 export const momentOf = ({ captureAt, utcOffsetMin }: OutingPhoto): Moment | null =>
   captureAt === null ? null : { at: captureAt, offsetMin: utcOffsetMin };
+
+export const aspectOf = ({ width, height }: { width: number; height: number }) => width / height;
+
+export const blankOuting = (id: string, kind: Outing["kind"], now: Moment): Outing => ({
+  id,
+  kind,
+  state: kind === "recorded" ? "recording" : "ended",
+  startedAt: kind === "recorded" ? now.at : null,
+  endedAt: null,
+  utcOffsetMin: now.offsetMin,
+  distanceM: null,
+  durationS: null,
+  elevationRangeM: null,
+  route: [],
+  note: "",
+  createdAt: now.at,
+  updatedAt: now.at,
+});
+
+/** Home lists an outing by its start, else by when it was created. */
+export const listedAt = (
+  outing: Pick<Outing, "startedAt" | "createdAt" | "utcOffsetMin">,
+): Moment => ({ at: outing.startedAt ?? outing.createdAt, offsetMin: outing.utcOffsetMin });
