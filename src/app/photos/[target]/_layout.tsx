@@ -1,0 +1,1 @@
+export { PhotoFlow as default } from "@/components/photos/PhotoFlow";

@@ -1,0 +1,53 @@
+import { Image } from "expo-image";
+import { LinearGradient } from "expo-linear-gradient";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Copy } from "@/components/ui/Copy";
+import { Panel } from "@/components/ui/layout";
+import { useOutingCount } from "@/hooks/useDiary";
+import { palette, space } from "@/theme/tokens";
+
+type Props = { title: string; imageUri: string | null; onImageError?: () => void };
+
+export function CoverBanner({ title, imageUri, onImageError }: Props) {
+  const { t } = useTranslation();
+  const count = useOutingCount();
+  return (
+    <Panel style={styles.banner}>
+      <LinearGradient
+        colors={palette.cover}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 0.8, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      {imageUri && (
+        <>
+          <Image
+            source={{ uri: imageUri }}
+            accessibilityLabel=""
+            cachePolicy="memory"
+            onError={onImageError}
+            style={StyleSheet.absoluteFill}
+          />
+          <LinearGradient colors={palette.coverShade} style={StyleSheet.absoluteFill} />
+        </>
+      )}
+      <Copy as="eyebrow" tone={imageUri ? "text" : "quiet"}>
+        {count > 0 ? t("home.outings", { count }) : t("common.appName")}
+      </Copy>
+      <Copy as="banner" maxFontSizeMultiplier={1.4}>
+        {title.trim() || t("home.defaultTitle")}
+      </Copy>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: 150,
+    justifyContent: "flex-end",
+    padding: space.edge,
+    paddingBottom: space.item,
+  },
+});

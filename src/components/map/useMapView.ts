@@ -1,0 +1,61 @@
+import { useState } from "react";
+
+import type { Position } from "@/outing/geo";
+import { fitFrame, project, unproject, type MapFrame, type Size } from "@/outing/mapFrame";
+
+/** Keeps pins clear of the edges, and of the mode switch that lies over the map. */
+const PADDING = 34;
+const TOP_CLEARANCE = 40;
+
+function isInView(frame: MapFrame, position: Position) {
+  const { x, y } = project(frame, position);
+  const edge = PADDING / 2;
+  return (
+    x >= edge && x <= frame.width - edge && y >= edge + TOP_CLEARANCE && y <= frame.height - edge
+  );
+}
+
+function frameFor(positions: readonly Position[], size: Size, roomToGrow: boolean): MapFrame {
+  const below = { width: size.width, height: Math.max(size.height - TOP_CLEARANCE, 1) };
+  const fitted = fitFrame(positions, below, PADDING * (roomToGrow ? 2 : 1));
+  const center = unproject(fitted, { x: size.width / 2, y: size.height / 2 - TOP_CLEARANCE });
+  return { ...fitted, ...size, center };
+}
+
+type Wanted = {
+  size: Size;
+  positions: readonly Position[];
+  /** Brought into view each time it changes. */
+  focus: Position | undefined;
+  /** A growing route is framed again only when its tip leaves the view. */
+  live: boolean;
+};
+
+/** What a map should show, and what it does show once the user has moved it. */
+export function useMapView({ size, positions, focus, live }: Wanted) {
+  const subject = JSON.stringify([size, live || positions.map(({ lat, lon }) => [lat, lon])]);
+  const focusKey = focus && `${focus.lat},${focus.lon}`;
+  const whole = () => ({
+    subject,
+    focusKey,
+    frame: frameFor(positions, size, live),
+    moved: null as MapFrame | null,
+  });
+  const [state, setState] = useState(whole);
+  const view = state.moved ?? state.frame;
+  const tip = live && !state.moved && size.height > 4 * PADDING ? positions.at(-1) : undefined;
+
+  if (state.subject !== subject || (tip && !isInView(view, tip))) {
+    setState(whole);
+  } else if (state.focusKey !== focusKey) {
+    const frame = focus && !isInView(view, focus) ? { ...view, center: focus } : null;
+    setState(frame ? { subject, focusKey, frame, moved: frame } : { ...state, focusKey });
+  }
+
+  return {
+    frame: state.frame,
+    view,
+    onUserMove: (moved: MapFrame) => setState((last) => ({ ...last, moved })),
+    showWhole: state.moved && (() => setState(whole)),
+  };
+}
