@@ -1,5 +1,4 @@
 import { Asset, AssetField, MediaType, Query, type AssetMetadata } from "expo-media-library";
-import pLimit from "p-limit";
 import pTimeout from "p-timeout";
 import { Platform } from "react-native";
 
@@ -9,11 +8,10 @@ import { photoAccess } from "./photoAccess";
 import { readTags } from "./photoTags";
 import type { LibraryPhoto, PhotoFacts } from "@/outing/model";
 
-const READ_LIMIT = { milliseconds: 15_000 };
 const DOWNLOAD_LIMIT = { milliseconds: 60_000 };
 const { CREATION_TIME, MEDIA_TYPE } = AssetField;
-
-const fewAtATime = pLimit(4);
+/** Android may hold an unknown time as 0. Otherwise it is null, which no bound lets through. */
+const BEFORE_ANY_PHOTO = Platform.OS === "android" ? 0 : Date.UTC(1800, 0);
 
 const allImages = () => new Query().eq(MEDIA_TYPE, MediaType.IMAGE);
 
@@ -24,8 +22,7 @@ const photoFrom = ({ id, filename, width, height, creationTime }: Listing): Libr
   fileName: filename ?? "",
   width: width ?? 0,
   height: height ?? 0,
-  // An unknown time is stored as null, 0 or less, all of which sort after the real ones.
-  libraryTime: creationTime && creationTime > 0 ? creationTime : null,
+  libraryTime: creationTime,
 });
 
 async function describe(id: string): Promise<LibraryPhoto> {
@@ -58,19 +55,20 @@ export const photoLibrary: PhotoLibrary = {
     const query = allImages().orderBy({ key: CREATION_TIME, ascending: false });
     // Exclusive bounds a millisecond out, since iOS compares finer times than it reports.
     if (from !== undefined || to !== undefined) {
-      query.gt(CREATION_TIME, Math.max(Math.ceil(from ?? 0) - 1, 0));
+      query.gt(CREATION_TIME, Math.max(Math.ceil(from ?? -Infinity) - 1, BEFORE_ANY_PHOTO));
     }
     if (to !== undefined) query.lt(CREATION_TIME, Math.floor(to) + 1);
     return (await query.offset(offset).limit(limit).exeForMetadata()).map(photoFrom);
   },
 
   async oldestTime() {
-    const dated = allImages().gt(CREATION_TIME, 0).orderBy({ key: CREATION_TIME, ascending: true });
+    const dated = allImages().gt(CREATION_TIME, BEFORE_ANY_PHOTO);
+    dated.orderBy({ key: CREATION_TIME, ascending: true });
     const [oldest] = await dated.limit(1).exeForMetadata();
     return oldest?.creationTime ?? null;
   },
 
-  readFacts: (photo) => fewAtATime(() => pTimeout(readFacts(photo), READ_LIMIT)),
+  readFacts,
 
   async find(assetId) {
     // Touching a photo before access is settled, as on a restored iPhone, would prompt for it.

@@ -1,10 +1,10 @@
 import pLimit from "p-limit";
-import pTimeout from "p-timeout";
 import { useRef } from "react";
 import { Dimensions, Platform, StyleSheet, View } from "react-native";
 import MapView from "react-native-maps";
 import { create } from "zustand";
 
+import { fileWithin } from "../../cutOut";
 import { adoptTemporary, files } from "../files";
 import { datumOf } from "./datum";
 import { CentredMarker, MapLine } from "./overlays";
@@ -13,7 +13,7 @@ import { TILE_LINE_WIDTH, type MapTile } from "@/card/mapTile";
 import { CardPin } from "@/components/card/CardPin";
 import { paper } from "@/theme/tokens";
 
-const SNAPSHOT_LIMIT = { milliseconds: 6000 };
+const SNAPSHOT_LIMIT_MS = 5000;
 /** Markers mount only once the map is ready, and no event tells when they have been drawn. */
 const MARKER_DRAW_MS = 300;
 /** Points per card pixel. At this size street names and the provider's logo suit a small tile. */
@@ -54,16 +54,9 @@ export const snapshot = (tile: MapTile) =>
   oneAtATime(async () => {
     const scene = sceneOf(tile);
     if (zoomOf(scene.frame) < WIDEST_ZOOM) throw new Error("The map cannot zoom out this far");
-    const picture = photograph(scene);
-    try {
-      return await pTimeout(picture, SNAPSHOT_LIMIT);
-    } catch (error) {
-      // A picture that comes after the limit has no one else to delete it.
-      picture.then(files.discard).catch(() => undefined);
-      throw error;
-    } finally {
-      useSitting.setState(null);
-    }
+    return fileWithin(files, SNAPSHOT_LIMIT_MS, photograph(scene)).finally(() =>
+      useSitting.setState(null),
+    );
   });
 
 export function Backstage() {
