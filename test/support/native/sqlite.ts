@@ -1,0 +1,3 @@
+jest.doMock("expo-sqlite", () => ({
+  openDatabaseAsync: async () => require("../sqlite").sqliteConnection(),
+}));
