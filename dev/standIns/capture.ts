@@ -1,0 +1,21 @@
+import { calls } from "../state/calls";
+import { switches } from "../state/switches";
+import { drawJpeg } from "./canvas";
+import { embeddedFontsOf } from "./embeddedFonts";
+import { temporaryUri } from "./objectUrls";
+import type { CardCapture } from "@/services/contracts/capture";
+
+export const capture: CardCapture = {
+  pixelRatio: 1,
+  async captureView(view, pixels) {
+    calls.captureView += 1;
+    if (switches()["fail-renders"]) throw new Error("The fail-renders switch is on");
+    if (!(view instanceof HTMLElement)) throw new Error("The view is not in the page");
+    const [{ domToCanvas }, cssText] = await Promise.all([
+      import("modern-screenshot"),
+      embeddedFontsOf(view),
+    ]);
+    const picture = await domToCanvas(view, { ...pixels, font: { cssText } });
+    return temporaryUri(await drawJpeg(pixels, (pen) => pen.drawImage(picture, 0, 0)));
+  },
+};
