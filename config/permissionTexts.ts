@@ -14,14 +14,14 @@ export const permissionTexts = {
   en,
   "zh-Hans": {
     NSLocationWhenInUseUsageDescription:
-      "从出行开始到结束，Amblet 会使用你的位置来绘制路线，锁屏时也会继续记录。",
+      "从漫步开始到结束，Amblet 会使用你的位置来绘制路线，锁屏时也会继续记录。",
     NSPhotoLibraryUsageDescription: "Amblet 会读取照片的拍摄时间和地点，用来绘制路线并制作卡片。",
     NSPhotoLibraryAddUsageDescription: "Amblet 会将你选择的卡片保存到相册。",
     NSMotionUsageDescription: "Amblet 仅通过定位记录路线，不会读取你的运动数据。",
   },
   "zh-Hant": {
     NSLocationWhenInUseUsageDescription:
-      "從出遊開始到結束，Amblet 會取用你的位置來繪製路線，螢幕鎖定時也會持續記錄。",
+      "從散步開始到結束，Amblet 會取用你的位置來繪製路線，螢幕鎖定時也會持續記錄。",
     NSPhotoLibraryUsageDescription: "Amblet 會讀取照片的拍攝時間與地點，用來繪製路線並製作卡片。",
     NSPhotoLibraryAddUsageDescription: "Amblet 會將你選取的卡片儲存到照片圖庫。",
     NSMotionUsageDescription: "Amblet 只透過定位記錄路線，不會取用你的運動資料。",

@@ -7,7 +7,10 @@ import { adoptTemporary } from "./files";
 const JPEG_QUALITY = 0.92;
 
 export const capture: CardCapture = {
-  pixelRatio: PixelRatio.get(),
+  // Android's display size can change while the app runs.
+  get pixelRatio() {
+    return PixelRatio.get();
+  },
   async captureView(view, pixels) {
     // view-shot reads the size as points on iOS, but as pixels on Android.
     const pixelsPerUnit = Platform.OS === "ios" ? capture.pixelRatio : 1;

@@ -9,14 +9,10 @@ import { PermissionsAndroid, Platform } from "react-native";
 
 import type { PhotoAccess, PhotoLibrary } from "../contracts/photoLibrary";
 import { isAndroidFrom } from "./androidVersion";
-import { system } from "./system";
 import { createSignal } from "@/utils/signal";
 
 const changes = createSignal();
 let observer: EventSubscription | undefined;
-
-// Access and the shared selection can be changed in Settings, which sends no event.
-system.onForeground(changes.emit);
 
 /** Asked of Android itself, since the library counts refused photo positions as refused access. */
 const androidSharesAll = () =>
