@@ -1,8 +1,20 @@
-import { disk, imagePicker, isIos, phone, photos, shareSheet, viewShot } from "../support/native";
+import {
+  bitmaps,
+  disk,
+  imagePicker,
+  isIos,
+  phone,
+  photos,
+  shareSheet,
+  viewShot,
+} from "../support/native";
 
+import { WHOLE_PHOTO } from "@/outing/model";
+import { cutOut } from "@/services/cutOut";
 import { capture } from "@/services/device/capture";
 import { coverPicker } from "@/services/device/coverPicker";
 import { files } from "@/services/device/files";
+import { photoLibrary } from "@/services/device/photoLibrary";
 import { sharing } from "@/services/device/sharing";
 
 const temporary = (content) => disk.write(`${disk.cache}ImageManipulator/${content}.jpg`, content);
@@ -53,6 +65,21 @@ test("a capture is a JPEG file of the pixel size asked for", async () => {
   expect(viewShot.captures).toMatchObject([{ ...size, format: "jpg" }]);
   expect(uri).toMatch(/^file:.*\.jpg$/);
   expect(disk.all()).toEqual([uri]);
+});
+
+test("a library photo can be cut out and kept, with no bitmap left open", async () => {
+  photos.allow("all");
+  const size = { width: 3024, height: 4032 };
+  const source = photoLibrary.uriOf(photos.add(size), "full");
+  const cut = await cutOut(
+    files,
+    source,
+    { ...size, crop: WHOLE_PHOTO },
+    { width: 600, height: 400 },
+  );
+  await files.keep(cut, "cut.jpg");
+  expect(disk.all().map(disk.read)).toEqual(["600 × 400"]);
+  expect(bitmaps.open).toBe(0);
 });
 
 describe("the cover picker", () => {

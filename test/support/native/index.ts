@@ -12,4 +12,5 @@ export { photos } from "./photos";
 export { geocoder, gps } from "./location";
 export { store } from "./store";
 export { MAP_VIEWS, nativeMaps } from "./maps";
+export { bitmaps } from "./bitmaps";
 export { imagePicker, shareSheet, viewShot } from "./images";

@@ -15,6 +15,12 @@ export function expoModule(name, members) {
   return installed[name];
 }
 
+export function expoView(name, View) {
+  const requireOtherView = core.requireNativeViewManager;
+  core.requireNativeViewManager = (wanted, ...rest) =>
+    wanted === name ? View : requireOtherView(wanted, ...rest);
+}
+
 /** An object whose fields go back to `initial()` before each test. */
 export function freshEachTest(initial, methods = {}) {
   const state = { ...initial(), ...methods };

@@ -90,7 +90,7 @@ function itemOf(id) {
   return item;
 }
 
-async function originalOf(id) {
+export async function originalOf(id) {
   const item = itemOf(id);
   if (!item.inCloud) return item;
   photos.downloads.push(id);
