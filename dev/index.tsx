@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./textInputState";
 
 import { registerRootComponent } from "expo";
 
