@@ -1,4 +1,4 @@
-import { layoutForCount } from "./layout";
+import { layoutForCount, LAYOUTS } from "./layout";
 import type { Entry } from "./model";
 import type { OutingPhoto } from "@/outing/model";
 import { inCaptureOrder } from "@/outing/order";
@@ -6,7 +6,7 @@ import { spreadEvenly } from "@/utils/lists";
 
 const TWIN_MS = 3000;
 
-const hasHero = ({ card }: Entry) => card.layout.startsWith("hero");
+const hasHero = ({ card }: Entry) => LAYOUTS[card.layout].hasHero;
 
 export const idsOf = (photos: readonly OutingPhoto[]) => photos.map(({ id }) => id);
 

@@ -39,3 +39,6 @@ export function cropPixels(crop: Crop, image: { width: number; height: number })
     height,
   };
 }
+
+/** The share of a photo that its frame cuts off. */
+export const cropLoss = ({ photo, frame }: Fit) => 1 - Math.min(photo / frame, frame / photo);

@@ -2,7 +2,8 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useRef } from "react";
 
 import { useApp } from "@/context/AppContext";
-import type { Outing } from "@/outing/model";
+import { momentOf, type LibraryPhoto, type Outing } from "@/outing/model";
+import { readPhotos } from "@/services/photoReader";
 
 const PAGE_SIZE = 80;
 const MOST_WALK_PHOTOS = 500;
@@ -44,6 +45,17 @@ export function useWalkPhotos(outing: Outing | null) {
       from && to ? photoLibrary.listPage({ offset: 0, limit: MOST_WALK_PHOTOS, from, to }) : [],
     gcTime: 0,
   });
+}
+
+/** When a listed photo was taken by the clocks of that place, once its tags have been read. */
+export function useLocalMoment(photo: LibraryPhoto | undefined) {
+  const app = useApp();
+  return useQuery({
+    queryKey: ["library", "moment", photo?.assetId],
+    queryFn: async () =>
+      (await readPhotos(app, photo ? [photo] : [])).photos.map(momentOf)[0] ?? null,
+    gcTime: 10_000,
+  }).data;
 }
 
 export function usePositionsHidden(): boolean {

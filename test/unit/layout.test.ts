@@ -5,9 +5,9 @@ import {
   COUNTS_AND_LAYOUTS,
   CROP_LIMITS,
   cropFigures,
-  cropLoss,
   FULL_SIZE,
 } from "../../scripts/bench/layoutScore";
+import { cropLoss } from "@/card/crop";
 import {
   layoutCard,
   layoutForCount,
@@ -200,8 +200,9 @@ describe("3:4 and 4:3 photos at full height", () => {
 
 describe("cropping", () => {
   test("loss is the share of the photo outside its frame", () => {
-    const square = { x: 0, y: 0, w: 300, h: 300 };
-    expect([1, 3 / 4, 2].map((aspect) => cropLoss(aspect, square))).toEqual([0, 0.25, 0.5]);
+    expect([1, 3 / 4, 2].map((aspect) => cropLoss({ photo: aspect, frame: 1 }))).toEqual([
+      0, 0.25, 0.5,
+    ]);
   });
 
   test("a lone panorama lies above the map, and a lone screenshot beside it", () => {

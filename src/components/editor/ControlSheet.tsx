@@ -1,7 +1,8 @@
-import BottomSheet, { BottomSheetScrollView, useBottomSheet } from "@gorhom/bottom-sheet";
+import BottomSheet, { useBottomSheet } from "@gorhom/bottom-sheet";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
+import { ScrollView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Fill } from "@/components/ui/layout";
@@ -63,9 +64,9 @@ export function ControlSheet({ preview, header, page, children }: Props) {
           style={styles.sheet}
         >
           <View style={styles.header}>{header}</View>
-          <BottomSheetScrollView key={page} keyboardShouldPersistTaps="handled">
+          <ScrollView key={page} keyboardShouldPersistTaps="handled">
             <View style={[styles.controls, { paddingBottom }]}>{children}</View>
-          </BottomSheetScrollView>
+          </ScrollView>
         </BottomSheet>
       )}
     </Fill>

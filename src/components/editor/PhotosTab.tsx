@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { OrderStrip } from "./OrderStrip";
+import { ToolButton } from "./ToolButton";
 import type { Draft } from "./useDraft";
 import { withPhotoMoved, withPhotoReplaced, withPhotoToggled } from "@/card/arrangement";
 import { withCard } from "@/card/edits";
@@ -10,7 +11,6 @@ import type { Entry } from "@/card/model";
 import { photoLimit } from "@/card/plan";
 import { PhotoThumb, thumbCorner } from "@/components/photos/PhotoThumb";
 import { Badge } from "@/components/ui/Badge";
-import { Chip } from "@/components/ui/Chip";
 import { Copy } from "@/components/ui/Copy";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Row, Section } from "@/components/ui/layout";
@@ -81,7 +81,7 @@ export function PhotosTab({ draft: { entry, content, isPro, isLocked, propose },
   function actionsFor(photo: OutingPhoto) {
     const index = photos.indexOf(photo);
     const change = (icon: IconName, label: string, next: Entry | false) => (
-      <Chip
+      <ToolButton
         icon={icon}
         label={label}
         locked={next && isLocked(next)}
@@ -95,11 +95,13 @@ export function PhotosTab({ draft: { entry, content, isPro, isLocked, propose },
     const moved = (to: number) => to in photos && withPhotoMoved(entry, photo.id, to);
     const usable = !gone.includes(photo);
     return (
-      <Row wrap gap="snug">
-        {usable && <Chip icon="crop" label={t("editor.crop")} onPress={() => onCrop(photo.id)} />}
-        <Chip
+      <Row wrap style={styles.tools}>
+        {usable && (
+          <ToolButton icon="crop" label={t("editor.crop")} onPress={() => onCrop(photo.id)} />
+        )}
+        <ToolButton
           icon="shift"
-          accent={!!replaced}
+          active={!!replaced}
           label={t("editor.replace")}
           onPress={() =>
             spare ? setReplacedId(replaced ? null : photo.id) : showToast(t("editor.noReplacement"))
@@ -151,6 +153,7 @@ export function PhotosTab({ draft: { entry, content, isPro, isLocked, propose },
 }
 
 const styles = StyleSheet.create({
+  tools: { gap: 0, marginHorizontal: -space.snug },
   candidates: { flexDirection: "row", flexWrap: "wrap", margin: -space.hair },
   candidate: { width: "25%", padding: space.hair },
   lock: { padding: 5, borderRadius: corner.round, backgroundColor: palette.scrim },

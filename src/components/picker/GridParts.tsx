@@ -13,6 +13,7 @@ import { showToast } from "@/components/ui/toast";
 import { useApp } from "@/context/AppContext";
 import { usePhotoFlow, useSelected } from "@/context/PhotoFlowContext";
 import { useFormat } from "@/hooks/useFormat";
+import { useLocalMoment } from "@/hooks/useLibrary";
 import { dotted } from "@/i18n/format";
 import { realTime } from "@/outing/captureTime";
 import { MAX_OUTING_PHOTOS, type LibraryPhoto } from "@/outing/model";
@@ -75,12 +76,13 @@ export function GroupHeader({ group, onSelect }: HeaderProps) {
     return chosen === photos.length || (chosen > 0 && ids.size === MAX_OUTING_PHOTOS);
   });
   const isDay = typeof heading === "object";
+  const local = useLocalMoment(isDay ? photos[Math.floor(photos.length / 2)] : undefined);
   return (
     <Row style={styles.header}>
       <Fill>
         <Copy as="strong" role="heading">
           {isDay
-            ? format.day(heading, onPhone(clock))
+            ? format.day(local ?? heading, onPhone(clock))
             : t(heading === "walk" ? "picker.duringWalk" : "photo.noDate")}
         </Copy>
       </Fill>

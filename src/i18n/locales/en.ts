@@ -378,8 +378,3 @@ export const en = {
 };
 
 export type Messages = typeof en;
-
-/** For a language without plural forms, which needs only each `_other`. */
-export type OneFormMessages = {
-  [Section in keyof Messages]: Omit<Messages[Section], `${string}_one`>;
-};

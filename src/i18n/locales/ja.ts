@@ -1,7 +1,8 @@
-import type { OneFormMessages } from "./en";
+import type { Messages } from "./en";
 
 // Model-written, and not yet read by a native speaker.
-export const ja: OneFormMessages = {
+// Hermes has no plural rules, so i18next asks for `_one` in every language.
+export const ja: Messages = {
   common: {
     appName: "Amblet",
     back: "戻る",
@@ -56,6 +57,7 @@ export const ja: OneFormMessages = {
   home: {
     tab: "ホーム",
     defaultTitle: "わたしの街歩き",
+    outings_one: "{{count}}件のおでかけ",
     outings_other: "{{count}}件のおでかけ",
     emptyTitle: "まだ記録がありません",
     emptyBody: "散歩を記録するか、撮った写真からカードを作りましょう。",
@@ -75,6 +77,7 @@ export const ja: OneFormMessages = {
     satellite: "航空写真",
     offline: "オフライン：地図なし",
     recentre: "ルート全体を表示",
+    pin_one: "ピン{{number}}、写真{{count}}枚",
     pin_other: "ピン{{number}}、写真{{count}}枚",
     start: "スタート",
     end: "ゴール",
@@ -116,6 +119,7 @@ export const ja: OneFormMessages = {
   review: {
     title: "ルートの確認",
     continue: "続ける",
+    photos_one: "写真{{count}}枚",
     photos_other: "写真{{count}}枚",
     place: "配置",
     undated: "ルート外",
@@ -129,6 +133,7 @@ export const ja: OneFormMessages = {
     removed: "写真をおでかけから外しました。",
     takenOff: "写真を地図から外しました。",
     undo: "元に戻す",
+    unreadable_one: "{{count}}枚の写真を読み込めなかったため、除外しました：{{names}}",
     unreadable_other: "{{count}}枚の写真を読み込めなかったため、除外しました：{{names}}",
     positionsHidden:
       "メディアの位置情報へのアクセスが許可されていないため、撮影場所を読み取れません。",
@@ -151,12 +156,14 @@ export const ja: OneFormMessages = {
     hours: "時間",
     minutes: "分",
     digitsOnly: "整数で入力してください。",
+    shift_one: "{{count}}枚の日時をずらす",
     shift_other: "{{count}}枚の日時をずらす",
   },
   place: {
     title: "写真を配置",
     hint: "ピンをドラッグするか、撮影場所をタップしてください。",
     pin: "この写真のピン",
+    remaining_one: "あと{{count}}枚",
     remaining_other: "あと{{count}}枚",
   },
   outing: {
@@ -215,6 +222,7 @@ export const ja: OneFormMessages = {
     night: "夜",
     km: "{{amount}} km",
     m: "{{amount}} m",
+    days_one: "{{count}}日間",
     days_other: "{{count}}日間",
   },
   share: {
@@ -265,6 +273,7 @@ export const ja: OneFormMessages = {
     up: "上へ移動",
     down: "下へ移動",
     reset: "リセット",
+    layouts_one: "写真{{count}}枚の配置",
     layouts_other: "写真{{count}}枚の配置",
     material: "質感",
     look: "フィルター",

@@ -1,7 +1,8 @@
-import type { OneFormMessages } from "./en";
+import type { Messages } from "./en";
 
 // Model-written, and not yet read by a native speaker.
-export const zhHans: OneFormMessages = {
+// Hermes has no plural rules, so i18next asks for `_one` in every language.
+export const zhHans: Messages = {
   common: {
     appName: "Amblet",
     back: "返回",
@@ -55,6 +56,7 @@ export const zhHans: OneFormMessages = {
   home: {
     tab: "首页",
     defaultTitle: "我的城市漫步",
+    outings_one: "{{count}} 次漫步",
     outings_other: "{{count}} 次漫步",
     emptyTitle: "还没有漫步记录",
     emptyBody: "记录一次漫步，或把拍过的照片做成卡片。",
@@ -74,6 +76,7 @@ export const zhHans: OneFormMessages = {
     satellite: "卫星",
     offline: "离线，无法加载地图",
     recentre: "显示完整路线",
+    pin_one: "图钉 {{number}}，{{count}} 张照片",
     pin_other: "图钉 {{number}}，{{count}} 张照片",
     start: "起点",
     end: "终点",
@@ -114,6 +117,7 @@ export const zhHans: OneFormMessages = {
   review: {
     title: "你的路线",
     continue: "继续",
+    photos_one: "{{count}} 张照片",
     photos_other: "{{count}} 张照片",
     place: "标记",
     undated: "不在路线上",
@@ -127,6 +131,7 @@ export const zhHans: OneFormMessages = {
     removed: "已从这次漫步中移除照片。",
     takenOff: "已将照片从地图上移除。",
     undo: "撤销",
+    unreadable_one: "{{count}} 张照片无法读取，已跳过：{{names}}",
     unreadable_other: "{{count}} 张照片无法读取，已跳过：{{names}}",
     positionsHidden: "Amblet 没有媒体位置信息权限，手机隐藏了照片的拍摄位置。",
     emptyTitle: "没有照片了",
@@ -148,12 +153,14 @@ export const zhHans: OneFormMessages = {
     hours: "小时",
     minutes: "分钟",
     digitsOnly: "请输入整数。",
+    shift_one: "调整 {{count}} 张照片",
     shift_other: "调整 {{count}} 张照片",
   },
   place: {
     title: "标记照片位置",
     hint: "拖动图钉，或轻点拍摄的位置。",
     pin: "这张照片的图钉",
+    remaining_one: "还有 {{count}} 张待标记",
     remaining_other: "还有 {{count}} 张待标记",
   },
   outing: {
@@ -212,6 +219,7 @@ export const zhHans: OneFormMessages = {
     night: "夜晚",
     km: "{{amount}} 公里",
     m: "{{amount}} 米",
+    days_one: "{{count}} 天",
     days_other: "{{count}} 天",
   },
   share: {
@@ -261,6 +269,7 @@ export const zhHans: OneFormMessages = {
     up: "上移",
     down: "下移",
     reset: "重置",
+    layouts_one: "{{count}} 张照片的布局",
     layouts_other: "{{count}} 张照片的布局",
     material: "材质",
     look: "滤镜",

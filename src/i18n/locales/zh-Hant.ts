@@ -1,7 +1,8 @@
-import type { OneFormMessages } from "./en";
+import type { Messages } from "./en";
 
 // Model-written, and not yet read by a native speaker.
-export const zhHant: OneFormMessages = {
+// Hermes has no plural rules, so i18next asks for `_one` in every language.
+export const zhHant: Messages = {
   common: {
     appName: "Amblet",
     back: "返回",
@@ -55,6 +56,7 @@ export const zhHant: OneFormMessages = {
   home: {
     tab: "首頁",
     defaultTitle: "我的城市散步",
+    outings_one: "{{count}} 趟散步",
     outings_other: "{{count}} 趟散步",
     emptyTitle: "還沒有散步紀錄",
     emptyBody: "記錄一趟散步，或把拍過的照片做成卡片。",
@@ -74,6 +76,7 @@ export const zhHant: OneFormMessages = {
     satellite: "衛星",
     offline: "離線中，無法載入地圖",
     recentre: "顯示完整路線",
+    pin_one: "圖釘 {{number}}，{{count}} 張照片",
     pin_other: "圖釘 {{number}}，{{count}} 張照片",
     start: "起點",
     end: "終點",
@@ -114,6 +117,7 @@ export const zhHant: OneFormMessages = {
   review: {
     title: "你的路線",
     continue: "繼續",
+    photos_one: "{{count}} 張照片",
     photos_other: "{{count}} 張照片",
     place: "標示",
     undated: "不在路線上",
@@ -127,6 +131,7 @@ export const zhHant: OneFormMessages = {
     removed: "已從這趟散步中移除照片。",
     takenOff: "已將照片從地圖上移除。",
     undo: "還原",
+    unreadable_one: "{{count}} 張照片無法讀取，已略過：{{names}}",
     unreadable_other: "{{count}} 張照片無法讀取，已略過：{{names}}",
     positionsHidden: "Amblet 沒有媒體位置資訊的權限，手機隱藏了照片的拍攝位置。",
     emptyTitle: "沒有照片了",
@@ -148,12 +153,14 @@ export const zhHant: OneFormMessages = {
     hours: "小時",
     minutes: "分鐘",
     digitsOnly: "請輸入整數。",
+    shift_one: "調整 {{count}} 張照片",
     shift_other: "調整 {{count}} 張照片",
   },
   place: {
     title: "標示照片位置",
     hint: "拖移圖釘，或點一下拍攝的位置。",
     pin: "這張照片的圖釘",
+    remaining_one: "還有 {{count}} 張待標示",
     remaining_other: "還有 {{count}} 張待標示",
   },
   outing: {
@@ -212,6 +219,7 @@ export const zhHant: OneFormMessages = {
     night: "夜晚",
     km: "{{amount}} 公里",
     m: "{{amount}} 公尺",
+    days_one: "{{count}} 天",
     days_other: "{{count}} 天",
   },
   share: {
@@ -261,6 +269,7 @@ export const zhHant: OneFormMessages = {
     up: "向上移",
     down: "向下移",
     reset: "重設",
+    layouts_one: "{{count}} 張照片的版面",
     layouts_other: "{{count}} 張照片的版面",
     material: "材質",
     look: "濾鏡",

@@ -2,7 +2,7 @@ import type { View } from "react-native";
 import { createStore } from "zustand";
 
 import type { App } from "../app";
-import type { Collage } from "@/card/collage";
+import type { Collage } from "@/card/layout";
 import type { CardContent } from "@/card/content";
 import { oncePer } from "@/utils/once";
 
