@@ -1,5 +1,4 @@
 import "@expo/metro-runtime";
-import "./textInputState";
 
 import { registerRootComponent } from "expo";
 

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import type { Draft } from "./useDraft";
 import { withCard, withOuting, withPhoto } from "@/card/edits";
@@ -11,13 +11,16 @@ import { Fill, Row } from "@/components/ui/layout";
 import { useFormat } from "@/hooks/useFormat";
 import { MAX_NOTE_LENGTH, MAX_PLACE_NAME_LENGTH } from "@/outing/model";
 
+// The sheet's input only lifts it over a phone's keyboard, and throws on blur in a browser.
+const input = Platform.select({ native: BottomSheetTextInput });
+
 export function WordsTab({ draft: { entry, content, propose } }: { draft: Draft }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <>
       <Field
-        input={BottomSheetTextInput}
+        input={input}
         label={t("editor.cardTitle")}
         value={entry.card.title ?? ""}
         limit={MAX_TITLE_LENGTH}
@@ -26,7 +29,7 @@ export function WordsTab({ draft: { entry, content, propose } }: { draft: Draft 
         onChangeText={(title) => propose(withCard(entry, { title }))}
       />
       <Field
-        input={BottomSheetTextInput}
+        input={input}
         multiline
         label={t("outing.note")}
         value={entry.outing.note}
@@ -39,7 +42,7 @@ export function WordsTab({ draft: { entry, content, propose } }: { draft: Draft 
           <PhotoThumb compact photo={photo} style={styles.thumb} />
           <Fill>
             <Field
-              input={BottomSheetTextInput}
+              input={input}
               label={t("editor.placeName", { number: index + 1 })}
               value={photo.placeName ?? ""}
               limit={MAX_PLACE_NAME_LENGTH}
