@@ -10,6 +10,13 @@ export function gridView(frame: MapFrame) {
     x: (frame.width * cos + frame.height * sin) / 2 / blockPx,
     y: (frame.width * sin + frame.height * cos) / 2 / blockPx,
   };
+
+  // Grid numbers are too large for a canvas transform, which has single precision.
+  function toScreen(x: number, y: number): Point {
+    const offset = turned({ x: x - center.x, y: y - center.y }, GRID_TURN);
+    return { x: frame.width / 2 + offset.x * blockPx, y: frame.height / 2 + offset.y * blockPx };
+  }
+
   return {
     blockPx,
     /** The fewest blocks, doubling from one, that span so many pixels. */
@@ -20,10 +27,11 @@ export function gridView(frame: MapFrame) {
       const length = Math.ceil((2 * reach[axis]) / step) + 4;
       return Array.from({ length }, (_, index) => (first + index) * step);
     },
-    // Grid numbers are too large for a canvas transform, which has single precision.
-    toScreen(x: number, y: number): Point {
-      const offset = turned({ x: x - center.x, y: y - center.y }, GRID_TURN);
-      return { x: frame.width / 2 + offset.x * blockPx, y: frame.height / 2 + offset.y * blockPx };
+    toScreen,
+    /** Whether a point is in view, or at most so many blocks outside it. */
+    isWithin(x: number, y: number, blocks: number) {
+      const at = toScreen(x, y);
+      return Math.max(-at.x, -at.y, at.x - frame.width, at.y - frame.height) < blocks * blockPx;
     },
   };
 }

@@ -1,4 +1,4 @@
-import { chance, nth, pick, roll } from "../chance";
+import { chance, pick, roll } from "../chance";
 import { CREAM, darker, INK, LAMPLIGHT, paler, SHADOW, shining } from "../light";
 import {
   at,
@@ -15,6 +15,9 @@ import {
   type Spot,
 } from "../svg";
 import type { Stage } from "../towns";
+
+export const WOOD = "#b97f4e";
+export const PRODUCE = ["#e5452f", "#f59a23", "#8db843", "#f5cf3d", "#8a3f78", "#ef7f8e"];
 
 // Each thing stands on its origin, at about 100 units to the metre.
 

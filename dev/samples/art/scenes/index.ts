@@ -1,8 +1,10 @@
 import type { Art } from "../svg";
 import type { Stage } from "../towns";
-import { cafe, doorway, market, tramPassing } from "./fronts";
+import { cafe, doorway } from "./fronts";
 import { alley, gates, pagodaStreet, stairs, tramStreet } from "./lanes";
-import { canal, harbour, pagodaHills, park, rooftops } from "./views";
+import { market, tramPassing } from "./streets";
+import { pagodaHills, rooftops } from "./views";
+import { canal, harbour, park } from "./watersides";
 
 type Scene = (stage: Stage) => Art;
 

@@ -50,7 +50,7 @@ export function tramStreet(stage: Stage): Art {
     faint(0.16, slab(lane, -3.1, -1.3, 1.2, 22, SHADOW)),
     [-0.35, 0.95].map((x) => slab(lane, x - 0.04, x + 0.04, 1.2, 22, "#6b6070")),
     line(through(spot(0.64, 4.9, 1.5), spot(0.64, 4.9, 20)), INK, 2),
-    [9, 6.4].map((z) => across(lane, 6.6, z, 13, (index) => pennant(nth(town.accents, index)))),
+    [5.6, 4.2].map((z) => across(lane, 4.7, z, 15, (index) => pennant(nth(town.accents, index)))),
     put(-2.2, 0, 8, walker(nth(town.accents, 1))),
     put(0.3, 0, 5.2, tramFront(stage)),
     put(2.75, 0, 5.2, pottedPlant(town.leaves, nth(town.blossom, 1))),
@@ -94,7 +94,7 @@ export function stairs(stage: Stage): Art {
     laneGround(stage, lane, FIRST_STEP),
     put(halfWidth - 0.5, 0, 9.5, streetLamp(stage)),
     put(roll(-0.7, 0.5), 0, 8.2, walker(nth(town.accents, 1))),
-    [8.6, 6.2].map((z) => across(lane, 5, z, 6, hung)),
+    [8.6, 6.2].map((z) => across(lane, 4.6, z, 6, hung)),
     [7.4, 6.2, 5].map((z) =>
       put(0.4 - halfWidth, 0, z, pottedPlant(town.leaves, pick(town.blossom))),
     ),
@@ -125,7 +125,7 @@ export function alley(stage: Stage): Art {
     laneGround(stage, lane, 25),
     halo(w * 0.52, horizon + 20, 380, shining("#ffa95e"), 0.5),
     [13, 9, 6].map((z) =>
-      across(lane, 4.7, z, Math.round(halfWidth * 2.6), () => at(0, 0, 0.7, lantern(stage))),
+      across(lane, 4.4, z, Math.round(halfWidth * 2.6), () => at(0, 0, 0.7, lantern(stage))),
     ),
     [18, 14, 11, 8.2, 6, 4.3].map((z) =>
       [-1, 1].map((side) => [
