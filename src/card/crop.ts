@@ -6,6 +6,8 @@ export const MAX_ZOOM = 4;
 /** The shapes, as width over height, of a photo and of the frame that it fills. */
 export type Fit = { photo: number; frame: number };
 
+export const isUncropped = ({ crop }: { crop: Crop }) => crop.w === 1 && crop.h === 1;
+
 // At zoom 1 a crop spans the photo one way, so its longer share gives the zoom in any frame.
 export const zoomOf = ({ w, h }: Crop) => 1 / Math.max(w, h);
 

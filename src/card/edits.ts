@@ -1,4 +1,5 @@
 import { cardPhotosOf, idsOf, pickCardPhotos, withCardPhotos } from "./arrangement";
+import { isUncropped } from "./crop";
 import { MAX_TITLE_LENGTH, type Card, type Entry } from "./model";
 import { asFree, photoLimit } from "./plan";
 import {
@@ -82,7 +83,7 @@ export function withOutingPhotos(stored: Entry, { photos, isPro, isUsable }: Pho
     pickCardPhotos(from.filter(isUsable), count);
   const untouched =
     idsOf(held).join() === idsOf(pick(before.photos)).join() &&
-    held.every(({ crop, placeNameEdited }) => crop.w === 1 && crop.h === 1 && !placeNameEdited);
+    held.every((photo) => isUncropped(photo) && !photo.placeNameEdited);
 
   const staying = held.flatMap(({ id }) => photos.filter((photo) => photo.id === id));
   const others = photos.filter((photo) => !staying.includes(photo));

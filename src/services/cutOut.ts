@@ -8,7 +8,7 @@ import pLimit from "p-limit";
 import pTimeout from "p-timeout";
 
 import type { FileStore } from "./contracts/files";
-import { cropPixels, fitCrop } from "@/card/crop";
+import { cropPixels, fitCrop, isUncropped } from "@/card/crop";
 import type { Size } from "@/outing/mapFrame";
 import { aspectOf, type Crop } from "@/outing/model";
 import { quietly } from "@/utils/quietly";
@@ -56,11 +56,13 @@ function decode(files: FileStore, uri: string, width: number, finish: typeof toJ
 export const reducedCopy = (files: FileStore, uri: string, width: number) =>
   decode(files, uri, width, toJpeg);
 
-/** A temporary JPEG of the part of a photo that fills a frame. */
+/** A temporary JPEG of a photo that, centred to cover a frame, shows its crop. */
 export function cutOut(files: FileStore, uri: string, photo: Size & { crop: Crop }, frame: Size) {
   const partOf = (image: Size) =>
     fitCrop(photo.crop, { photo: aspectOf(image), frame: aspectOf(frame) });
   const width = Math.min(frame.width / partOf(photo).w, photo.width);
+  // Whatever overhangs the frame of an uncropped photo is hidden evenly, with no second pass.
+  if (isUncropped(photo)) return reducedCopy(files, uri, width);
   // The pixels come from the decoded image, which is upright whatever the library said of it.
   return decode(files, uri, width, (image) =>
     withRendered(ImageManipulator.manipulate(image).crop(cropPixels(partOf(image), image)), toJpeg),

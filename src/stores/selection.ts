@@ -1,6 +1,6 @@
 import { createStore } from "zustand";
 
-import { realTime, settleOffsets } from "@/outing/captureTime";
+import { inOwnZone, realTime, settleOffsets } from "@/outing/captureTime";
 import { MAX_OUTING_PHOTOS, type LibraryPhoto, type OutingPhoto } from "@/outing/model";
 import { inCaptureOrder } from "@/outing/order";
 import { spreadEvenly } from "@/utils/lists";
@@ -70,6 +70,17 @@ export function createSelection(read: Read, held: readonly OutingPhoto[]) {
     remove(listed: readonly LibraryPhoto[]) {
       const gone = new Set(listed.map(({ assetId }) => assetId));
       choose(store.getState().picked.filter(({ assetId }) => !gone.has(assetId)));
+    },
+    /** Reads the unlocated photos again, once the system has stopped hiding positions. */
+    async findPositions() {
+      const lacksPosition = (photo?: OutingPhoto) => photo?.locationSource === "none";
+      const { photos } = await read([...known.values()].filter(lacksPosition));
+      for (const { assetId, lat, lon, altitudeM, locationSource } of photos) {
+        const photo = known.get(assetId);
+        if (photo && lacksPosition(photo))
+          known.set(assetId, inOwnZone({ ...photo, lat, lon, altitudeM, locationSource }));
+      }
+      choose();
     },
     whenRead: () => reading,
     update,

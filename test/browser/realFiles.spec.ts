@@ -72,7 +72,7 @@ for (const [name, track] of Object.entries(expected.tracks ?? {})) {
   test(`the track ${name}`, async ({ app }) => {
     await app.open();
     await app.page.getByTestId("dev-add-gpx").setInputFiles(join(folder, "tracks", name));
-    await expect(app.id("dev-done")).toBeVisible();
+    await expect(app.id("dev-walk-state")).toContainText(name);
     await app.tap("Start outing");
     await app.press("play-walk");
     await app.tap("End");

@@ -10,7 +10,7 @@ export type Brief = {
 
 // Prices are in units of mean crop loss: 0.01 is worth one per cent of every photo.
 const DEEP_CROP = 2;
-const OBLONG_MAP = 0.04;
+const OBLONG_MAP = 0.1;
 const LARGE_MAP = 0.7;
 const SMALL_MAP = 0.4;
 const MAP_OFF_THE_FOOT = 0.008;

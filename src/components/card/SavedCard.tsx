@@ -31,6 +31,7 @@ export function SavedCard({ image, title, testID }: Props) {
           accessible
           accessibilityLabel={t("outing.card", { title })}
           cachePolicy="memory"
+          loading="eager"
           onError={image.onError}
           style={StyleSheet.absoluteFill}
         />

@@ -18,6 +18,8 @@ type Props = {
   children: ReactNode;
 };
 
+const HANDLE_HEIGHT = 24;
+
 function Handle() {
   const { t } = useTranslation();
   const { animatedIndex, snapToIndex } = useBottomSheet();
@@ -42,8 +44,6 @@ export function ControlSheet({ preview, header, page, children }: Props) {
   const height = area?.height ?? 0;
   const [low, high] = [Math.round(height * 0.42), Math.round(height * 0.72)];
   const covered = raised ? high : low;
-  // The content is always as tall as the raised sheet, so at rest its foot is below the screen.
-  const paddingBottom = high - covered + bottom + space.edge;
 
   return (
     <Fill onLayout={onLayout}>
@@ -63,10 +63,15 @@ export function ControlSheet({ preview, header, page, children }: Props) {
           backgroundComponent={null}
           style={styles.sheet}
         >
-          <View style={styles.header}>{header}</View>
-          <ScrollView key={page} keyboardShouldPersistTaps="handled">
-            <View style={[styles.controls, { paddingBottom }]}>{children}</View>
-          </ScrollView>
+          {/* The sheet is always as tall as when raised, so at rest its foot is below the screen. */}
+          <Fill style={{ maxHeight: covered - HANDLE_HEIGHT }}>
+            <View style={styles.header}>{header}</View>
+            <ScrollView key={page} keyboardShouldPersistTaps="handled">
+              <View style={[styles.controls, { paddingBottom: bottom + space.edge }]}>
+                {children}
+              </View>
+            </ScrollView>
+          </Fill>
         </BottomSheet>
       )}
     </Fill>
@@ -81,7 +86,7 @@ const styles = StyleSheet.create({
     borderColor: palette.hairline,
     backgroundColor: palette.panel,
   },
-  handle: { height: 24, alignItems: "center", justifyContent: "center" },
+  handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
   grip: { width: 36, height: 4, borderRadius: corner.round, backgroundColor: palette.outline },
   header: { paddingHorizontal: space.near },
   controls: { gap: space.item, paddingHorizontal: space.item, paddingTop: space.snug },

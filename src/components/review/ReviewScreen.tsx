@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useCallback, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
@@ -31,7 +31,14 @@ function Cautions() {
   const { t } = useTranslation();
   const { system } = useApp();
   const { picked, photos } = useSelected((state) => state);
+  const { selection } = usePhotoFlow();
   const hidden = usePositionsHidden();
+  const wasHidden = useRef(false);
+  useEffect(() => {
+    if (wasHidden.current && !hidden) void selection.findPositions();
+    wasHidden.current = hidden;
+  }, [hidden, selection]);
+
   const unreadable = picked.filter(
     ({ assetId }) => !photos.some((photo) => photo.assetId === assetId),
   );

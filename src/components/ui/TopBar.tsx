@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     gap: space.tight,
     paddingHorizontal: space.item,
   },
-  side: { flexGrow: 1, minWidth: 82, flexDirection: "row" },
+  side: { flex: 1, minWidth: 82, flexDirection: "row" },
   end: { justifyContent: "flex-end" },
   title: { flexShrink: 1 },
 });

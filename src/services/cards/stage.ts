@@ -6,7 +6,7 @@ import type { Collage } from "@/card/layout";
 import type { CardContent } from "@/card/content";
 import { oncePer } from "@/utils/once";
 
-/** Temporary files, each already the shape of its place on the card. */
+/** Temporary files, each already cut down for its place on the card. */
 export type CutImages = { photos: string[]; backdrop: string | null; map: string | null };
 
 /** A card on its way to an image: laid out first, and given its images once they are cut to fit. */

@@ -19,12 +19,12 @@ export async function lookUpNames(app: App, photo: OutingPhoto, urgent: boolean)
 export async function nameOuting(app: App, outingId: string) {
   const photos = (await app.db.read((sql) => readEntry(sql, outingId)))?.photos ?? [];
 
-  for (const onCard of [true, false]) {
+  async function nameThose(onCard: boolean) {
     const asked = photos
       .filter((photo) => photo.onCard === onCard)
       .map(async (photo) => [photo.id, await lookUpNames(app, photo, onCard)] as const);
     const namers = new Map(await Promise.all(asked));
-    if (![...namers.values()].some(Boolean)) continue;
+    if (![...namers.values()].some(Boolean)) return;
 
     await app.db.write((sql) =>
       changeEntry(sql, outingId, (stored) => {
@@ -35,4 +35,6 @@ export async function nameOuting(app: App, outingId: string) {
     );
     await cardMakerOf(app).catchUp(outingId);
   }
+
+  await Promise.all([nameThose(true), nameThose(false)]);
 }
