@@ -11,7 +11,7 @@ const query = async (source: string) => (await services.database()).read((sql) =
 async function shrinkNewest(limit: number, width: number) {
   const { photoLibrary } = services;
   for (const { assetId } of await photoLibrary.listPage({ offset: 0, limit })) {
-    await files.discard(await reducedCopy(files, photoLibrary.uriOf(assetId, "full"), width));
+    await files.discard(await reducedCopy(services, photoLibrary.uriOf(assetId, "full"), width));
   }
 }
 

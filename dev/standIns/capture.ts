@@ -7,6 +7,7 @@ import type { CardCapture } from "@/services/contracts/capture";
 
 export const capture: CardCapture = {
   pixelRatio: 1,
+  sourceFor: async (uri) => uri,
   async captureView(view, pixels) {
     calls.captureView += 1;
     if (switches()["fail-renders"]) throw new Error("The fail-renders switch is on");

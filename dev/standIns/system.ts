@@ -2,7 +2,7 @@ import manifest from "../../package.json";
 import { notify } from "../state/activity";
 import { switches, useSwitches } from "../state/switches";
 import type { SystemLocale, SystemSettings } from "@/services/contracts/system";
-import { createSignal } from "@/utils/signal";
+import { createSignal, nextSignal } from "@/utils/signal";
 
 export const foreground = createSignal();
 
@@ -32,4 +32,7 @@ export const system: SystemSettings = {
   openSettings: async () =>
     notify("settings-opened", "The app opened Settings. Change its access with these switches."),
   onForeground: foreground.subscribe,
+  whenInFront: async () => {
+    if (document.hidden) await nextSignal(foreground.subscribe);
+  },
 };

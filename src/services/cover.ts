@@ -13,7 +13,7 @@ export async function saveCover(app: App, typed: string, picked: PickedImage | n
   if (!picked) {
     return app.db.write(async (sql) => writeCover(sql, { ...(await readCover(sql)), title }));
   }
-  const reduced = await reducedCopy(app.files, picked.uri, COVER_WIDTH);
+  const reduced = await reducedCopy(app, picked.uri, COVER_WIDTH);
   await imageShelfOf(app).add(reduced, async (sql, imagePath) => {
     const before = await readCover(sql);
     await writeCover(sql, { title, imagePath, assetId: picked.assetId });

@@ -7,6 +7,7 @@ import {
 import pLimit from "p-limit";
 import pTimeout from "p-timeout";
 
+import type { Services } from "./contracts";
 import type { FileStore } from "./contracts/files";
 import { cropPixels, fitCrop, isUncropped } from "@/card/crop";
 import type { Size } from "@/outing/mapFrame";
@@ -45,26 +46,33 @@ export function fileWithin(files: FileStore, milliseconds: number, making: Promi
   });
 }
 
-function decode(files: FileStore, uri: string, width: number, finish: typeof toJpeg) {
-  return queue(() => {
-    const shrunk = ImageManipulator.manipulate(uri).resize({ width: Math.ceil(width) });
-    return fileWithin(files, DECODE_LIMIT_MS, withRendered(shrunk, finish));
-  });
+type Tools = Pick<Services, "files" | "capture">;
+
+function decode({ files, capture }: Tools, uri: string, width: number, finish: typeof toJpeg) {
+  async function shrink() {
+    const source = await capture.sourceFor(uri, width);
+    try {
+      return await withRendered(ImageManipulator.manipulate(source).resize({ width }), finish);
+    } finally {
+      if (typeof source !== "string") source.release();
+    }
+  }
+  return queue(() => fileWithin(files, DECODE_LIMIT_MS, shrink()));
 }
 
 /** A temporary upright JPEG of the whole image at this width, with no metadata. */
-export const reducedCopy = (files: FileStore, uri: string, width: number) =>
-  decode(files, uri, width, toJpeg);
+export const reducedCopy = (tools: Tools, uri: string, width: number) =>
+  decode(tools, uri, width, toJpeg);
 
 /** A temporary JPEG of a photo that, centred to cover a frame, shows its crop. */
-export function cutOut(files: FileStore, uri: string, photo: Size & { crop: Crop }, frame: Size) {
+export function cutOut(tools: Tools, uri: string, photo: Size & { crop: Crop }, frame: Size) {
   const partOf = (image: Size) =>
     fitCrop(photo.crop, { photo: aspectOf(image), frame: aspectOf(frame) });
-  const width = Math.min(frame.width / partOf(photo).w, photo.width);
+  const width = Math.min(Math.ceil(frame.width / partOf(photo).w), photo.width);
   // Whatever overhangs the frame of an uncropped photo is hidden evenly, with no second pass.
-  if (isUncropped(photo)) return reducedCopy(files, uri, width);
+  if (isUncropped(photo)) return reducedCopy(tools, uri, width);
   // The pixels come from the decoded image, which is upright whatever the library said of it.
-  return decode(files, uri, width, (image) =>
+  return decode(tools, uri, width, (image) =>
     withRendered(ImageManipulator.manipulate(image).crop(cropPixels(partOf(image), image)), toJpeg),
   );
 }

@@ -21,7 +21,10 @@ async function finishCards(app: App) {
 /** Picks up after the last run, however it ended, and follows the system from then on. */
 export function launch(app: App): Unsubscribe {
   const [recorder, pro] = [recorderOf(app), proOf(app)];
-  [recorder.reset(), pro.check(), finishCards(app), loadPreferences()].forEach(quietly);
+  // Android can rebuild the screens while a walk carries on in the same process.
+  const isWalking = recorder.store.getState().phase === "recording";
+  const walk = isWalking ? recorder.recheckAccess() : recorder.reset();
+  [walk, pro.check(), finishCards(app), loadPreferences()].forEach(quietly);
 
   const sweep = setTimeout(() => void quietly(imageShelfOf(app).sweep()), SWEEP_DELAY_MS);
   const undo = [

@@ -10,3 +10,11 @@ export function createSignal<T = void>() {
     },
   };
 }
+
+export const nextSignal = (subscribe: (listener: () => void) => Unsubscribe) =>
+  new Promise<void>((resolve) => {
+    const unsubscribe = subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });

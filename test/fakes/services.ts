@@ -106,9 +106,13 @@ export function fakePhone() {
     location: fakeLocation(),
     files: fakeFiles(),
     maps: { snapshot: async () => "temporary/map" },
-    capture: { pixelRatio: 1, captureView: async (view) => view },
+    capture: { pixelRatio: 1, sourceFor: async (uri) => uri, captureView: async (view) => view },
     connectivity: { isOnline: () => phone.online },
-    system: { locales: () => [{ languageCode: "en" }], onForeground: foreground.subscribe },
+    system: {
+      locales: () => [{ languageCode: "en" }],
+      onForeground: foreground.subscribe,
+      whenInFront: async () => undefined,
+    },
     clock: { now: () => phone.now, offsetMinAt: () => 540 },
   };
   return phone;

@@ -1,4 +1,4 @@
-import { disk, nativeMaps, phone, photos, viewShot } from "../support/native";
+import { bitmaps, disk, nativeMaps, phone, photos, viewShot } from "../support/native";
 import "../support/nativeViews";
 
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
@@ -64,5 +64,6 @@ test("from the phone's entry point, photos become a saved card that can be edite
     expect.stringContaining("/images/"),
     expect.stringContaining("/images/"),
   ]);
+  expect(bitmaps.open).toBe(0);
   expect(complaints).not.toHaveBeenCalled();
 }, 240_000);

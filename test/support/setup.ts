@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 // Hermes lacks these, so no test may pass by leaning on them.
 for (const name of [

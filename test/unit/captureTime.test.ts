@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { entryOf, facts, format, namesOf, read, shown } from "../support/photos";
 import { settleOffsets } from "@/outing/captureTime";

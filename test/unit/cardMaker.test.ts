@@ -50,6 +50,14 @@ test("if the first render fails the outing is kept, and Retry draws it", async (
   expect(picture(await entry(outing.id)).photos).toEqual(["p1", "p2"]);
 });
 
+test("a render that fails while the app is away is done again on its return", async () => {
+  const { phone, create } = await startApp();
+  jest
+    .spyOn(phone.capture, "captureView")
+    .mockImplementationOnce(() => refuse().finally(phone.returnToApp));
+  expect((await create(walkFacts(2))).card.renderState).toBe("ok");
+});
+
 test("a map that cannot be had leaves the pins on plain paper", async () => {
   const { phone, create, picture } = await startApp();
   phone.maps.snapshot = refuse;

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { entryOf, facts, namesOf, read, walkFacts } from "../support/photos";
 import {

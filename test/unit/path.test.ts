@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { entryOf, facts, read, shown, walkFacts } from "../support/photos";
 import { mapTileOf, PIN_HEIGHT, pinWidth } from "@/card/mapTile";

@@ -1,8 +1,9 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { shown } from "../support/photos";
 import { fixAt, startApp } from "../support/testApp";
 import { clearAllData } from "@/services/clearData";
+import { launch } from "@/services/launch";
 import { deleteOuting } from "@/services/outings";
 import { recorderOf } from "@/services/recording/recorder";
 
@@ -110,6 +111,14 @@ test("R4: after a kill nothing is lost, and the walk can be resumed or finished 
     distance: "0.22 km",
     duration: "2:00",
   });
+});
+
+test("screens rebuilt in the same process leave the walk running", async () => {
+  const { app, phone, recorder, walk } = await launched();
+  await recorder.start();
+  await walk(2);
+  launch(app);
+  expect([(await recorder.whenSettled()).phase, phone.location.isOn]).toEqual(["recording", true]);
 });
 
 test("fixes that could not be written are written with the next", async () => {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { entryOf, facts, format, read, shown, walkFacts } from "../support/photos";
 import { DEFAULT_CELLS, shownCells, withCell } from "@/card/cells";

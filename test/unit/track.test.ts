@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { fixAt } from "../support/testApp";
 import { lineLengthM } from "@/outing/geo";

@@ -6,6 +6,7 @@ import Svg, {
   FeColorMatrix,
   FeGaussianBlur,
   Filter,
+  G,
   Image as SvgImage,
 } from "react-native-svg";
 
@@ -40,38 +41,47 @@ export function CardImage({ uri, crop = WHOLE_PHOTO, look, blur }: Props) {
   };
   return (
     <View style={styles.window}>
-      <View style={[styles.whole, whole]}>
-        {look?.greyscale ? (
-          <Svg key={uri} width="100%" height="100%">
-            <Defs>
-              <Filter id={filterId}>
-                <FeColorMatrix type="matrix" values={GREYSCALE} />
-                {!!blur && <FeGaussianBlur stdDeviation={px(blur)} />}
-              </Filter>
-            </Defs>
-            <SvgImage
-              href={{ uri }}
+      {look?.greyscale ? (
+        <Svg key={uri} width="100%" height="100%">
+          <Defs>
+            <Filter
+              id={filterId}
+              filterUnits="userSpaceOnUse"
+              x={0}
+              y={0}
               width="100%"
               height="100%"
+            >
+              <FeColorMatrix type="matrix" values={GREYSCALE} />
+              {!!blur && <FeGaussianBlur stdDeviation={px(blur)} />}
+            </Filter>
+          </Defs>
+          {/* The filter draws bitmaps of its own size, so it covers the frame, not the zoomed photo. */}
+          <G filter={`url(#${filterId})`}>
+            <SvgImage
+              href={{ uri }}
+              x={whole.left}
+              y={whole.top}
+              width={whole.width}
+              height={whole.height}
               preserveAspectRatio="xMidYMid slice"
-              filter={`url(#${filterId})`}
               onLoad={onShown}
             />
-          </Svg>
-        ) : (
-          <Image
-            source={{ uri }}
-            accessibilityLabel=""
-            cachePolicy={watch ? "none" : "memory"}
-            loading="eager"
-            draggable={false}
-            blurRadius={blur}
-            onDisplay={onShown}
-            onError={() => watch?.onFailed(uri)}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-      </View>
+          </G>
+        </Svg>
+      ) : (
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          cachePolicy={watch ? "none" : "memory"}
+          loading="eager"
+          draggable={false}
+          blurRadius={blur}
+          onDisplay={onShown}
+          onError={() => watch?.onFailed(uri)}
+          style={[styles.whole, whole]}
+        />
+      )}
       {look?.wash && <View style={[StyleSheet.absoluteFill, { backgroundColor: look.wash }]} />}
     </View>
   );

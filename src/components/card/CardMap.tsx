@@ -26,22 +26,10 @@ function ruledLines({ width, height }: Size) {
   ].join("");
 }
 
-/** The platform's snapshot with its credit or, without one, the same pins and line on paper. */
+/** Pins and line on plain paper, covered by the platform's snapshot of the same when there is one. */
 export function CardMap({ tile: { frame, line, pins }, snapshot }: Props) {
   const { maps } = useApp();
   const { px, place, scale } = useCardUnits();
-  if (snapshot) {
-    return (
-      <>
-        <CardImage uri={snapshot} />
-        <View style={[styles.credit, { paddingHorizontal: px(8), borderTopLeftRadius: px(6) }]}>
-          <CardText face="text" size={14} colour={paper.ink}>
-            {maps.credit}
-          </CardText>
-        </View>
-      </>
-    );
-  }
   return (
     <>
       <Svg
@@ -70,6 +58,16 @@ export function CardMap({ tile: { frame, line, pins }, snapshot }: Props) {
           </View>
         );
       })}
+      {snapshot && (
+        <>
+          <CardImage uri={snapshot} />
+          <View style={[styles.credit, { paddingHorizontal: px(12), borderTopLeftRadius: px(6) }]}>
+            <CardText face="text" size={14} colour={paper.ink}>
+              {maps.credit}
+            </CardText>
+          </View>
+        </>
+      )}
     </>
   );
 }

@@ -35,13 +35,13 @@ const SNAPSHOT_DELAY_MS = 200;
 
 function PreviewPhoto({ photo, frame, look }: { photo: OutingPhoto; frame: Box; look: Look }) {
   const { t } = useTranslation();
-  const { photoLibrary, files } = useApp();
+  const app = useApp();
   const { px } = useCardUnits();
   const status = usePhotoStatus(photo, true);
-  const original = photoLibrary.uriOf(photo.assetId, "full");
+  const original = app.photoLibrary.uriOf(photo.assetId, "full");
   // SVG filters need a small upright file; they cannot read from the library.
   const copy = useTemporaryImage(look.greyscale && status === "ready" ? original : null, () =>
-    reducedCopy(files, original, Math.min(photo.width, CARD_SIZE.width)),
+    reducedCopy(app, original, Math.min(photo.width, CARD_SIZE.width)),
   );
 
   if (status === "ready") {

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Fill } from "@/components/ui/layout";
 import { useSize } from "@/hooks/useSize";
 import { corner, palette, space } from "@/theme/tokens";
+import { clamp } from "@/utils/numbers";
 
 type Props = {
   /** Fills whatever the sheet leaves above itself. */
@@ -19,6 +20,7 @@ type Props = {
 };
 
 const HANDLE_HEIGHT = 24;
+const LEAST_HEIGHT = 256;
 
 function Handle() {
   const { t } = useTranslation();
@@ -42,7 +44,8 @@ export function ControlSheet({ preview, header, page, children }: Props) {
   const [area, onLayout] = useSize();
   const [raised, setRaised] = useState(false);
   const height = area?.height ?? 0;
-  const [low, high] = [Math.round(height * 0.42), Math.round(height * 0.72)];
+  const high = Math.round(height * 0.72);
+  const low = Math.round(clamp(height * 0.42, LEAST_HEIGHT, height * 0.6));
   const covered = raised ? high : low;
 
   return (

@@ -50,6 +50,8 @@ export function CropEditor({ photo, frame, onDone, onCancel }: Props) {
 
   return (
     <Modal
+      // Or iOS takes the card stage out of the window, where a redraw may be under way.
+      presentationStyle="overFullScreen"
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={t("editor.crop")}

@@ -3,10 +3,10 @@ import Svg, { Rect } from "react-native-svg";
 
 import { Choice } from "./Choice";
 import type { Draft } from "./useDraft";
-import { collageOf, type Collage } from "@/card/collage";
+import { collageOf } from "@/card/collage";
 import { contentOf } from "@/card/content";
 import { withCard } from "@/card/edits";
-import { layoutsFor, type Box } from "@/card/layout";
+import { layoutsFor, type Box, type Collage } from "@/card/layout";
 import { COLLAGE_WIDTH } from "@/card/model";
 import { Copy } from "@/components/ui/Copy";
 import { palette } from "@/theme/tokens";

@@ -32,12 +32,12 @@ function Miniature({ style, material: materialId, uri }: MiniatureProps) {
 
 export function StyleTab({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
-  const { photoLibrary, files } = useApp();
+  const app = useApp();
   const { main, style } = draft.content;
-  const thumbnail = main && photoLibrary.uriOf(main.assetId, "thumbnail");
+  const thumbnail = main && app.photoLibrary.uriOf(main.assetId, "thumbnail");
   const copy = useTemporaryImage(
     thumbnail,
-    async () => thumbnail && reducedCopy(files, thumbnail, SAMPLE_WIDTH),
+    async () => thumbnail && reducedCopy(app, thumbnail, SAMPLE_WIDTH),
   );
   const nameOf = (id: Card["style" | "material" | "look"]) => t(`catalogue.${id}`);
 

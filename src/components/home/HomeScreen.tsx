@@ -8,20 +8,16 @@ import { CoverBanner } from "./CoverBanner";
 import { OutingShelf, shelve } from "./OutingShelf";
 import { RunningOuting } from "@/components/recording/RunningOuting";
 import { useTabBarHeight } from "@/components/shell/TabsLayout";
-import { Fill, grow, Row } from "@/components/ui/layout";
+import { grow, Row } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/motion/Tappable";
 import { PillButton } from "@/components/ui/PillButton";
 import { Screen, ScreenBody } from "@/components/ui/Screen";
 import { Awaiting, StatusMessage } from "@/components/ui/StatusView";
 import { useCover, useOutingPages } from "@/hooks/useDiary";
 import { useRecorder, useRecording } from "@/hooks/useRecording";
-import { useSize } from "@/hooks/useSize";
 import { useStoredImage } from "@/hooks/useStoredImage";
 import { dotted } from "@/i18n/format";
 import { space } from "@/theme/tokens";
-
-/** Below this height the empty state drops its drawing, to keep both buttons in view. */
-const ROOM_FOR_ART = 690;
 
 function Cover() {
   const { t } = useTranslation();
@@ -65,49 +61,42 @@ function WaysIn() {
 export function HomeScreen() {
   const { t } = useTranslation();
   const tabBar = useTabBarHeight();
-  const [size, onLayout] = useSize();
   const outings = useOutingPages();
   const shelves = useMemo(() => shelve(outings.data?.pages.flat() ?? []), [outings.data]);
 
   return (
     <Screen>
-      <Fill onLayout={onLayout}>
-        {!outings.data ? (
-          <Awaiting query={outings} />
-        ) : shelves.length === 0 ? (
-          <ScreenBody covered={tabBar}>
-            <Cover />
-            <StatusMessage
-              title={t("home.emptyTitle")}
-              body={t("home.emptyBody")}
-              art={size && size.height < ROOM_FOR_ART ? null : undefined}
-            >
-              <WaysIn />
-            </StatusMessage>
-          </ScreenBody>
-        ) : (
-          <FlashList
-            testID="outing-list"
-            data={shelves}
-            keyExtractor={({ left }) => left.id}
-            renderItem={({ item }) => <OutingShelf {...item} />}
-            ListHeaderComponent={
-              <View style={styles.header}>
-                <Cover />
-                <Row wrap gap="snug">
-                  <WaysIn />
-                </Row>
-              </View>
-            }
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={() =>
-              outings.hasNextPage && void outings.fetchNextPage({ cancelRefetch: false })
-            }
-            onEndReachedThreshold={2}
-            contentContainerStyle={{ paddingBottom: tabBar + space.edge }}
-          />
-        )}
-      </Fill>
+      {!outings.data ? (
+        <Awaiting query={outings} />
+      ) : shelves.length === 0 ? (
+        <ScreenBody covered={tabBar}>
+          <Cover />
+          <StatusMessage title={t("home.emptyTitle")} body={t("home.emptyBody")}>
+            <WaysIn />
+          </StatusMessage>
+        </ScreenBody>
+      ) : (
+        <FlashList
+          testID="outing-list"
+          data={shelves}
+          keyExtractor={({ left }) => left.id}
+          renderItem={({ item }) => <OutingShelf {...item} />}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <Cover />
+              <Row wrap gap="snug">
+                <WaysIn />
+              </Row>
+            </View>
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={() =>
+            outings.hasNextPage && void outings.fetchNextPage({ cancelRefetch: false })
+          }
+          onEndReachedThreshold={2}
+          contentContainerStyle={{ paddingBottom: tabBar + space.edge }}
+        />
+      )}
     </Screen>
   );
 }

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   stat: {
     width: "50%",
     gap: space.hair,
-    paddingRight: space.tight,
+    paddingRight: space.item,
     justifyContent: "space-between",
   },
 });

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 
 import type { Entry } from "@/card/model";
 import { WithEntry } from "@/components/outing/WithEntry";
+import { stackOptions } from "@/components/shell/stackOptions";
 import { LeaveGuard } from "@/components/ui/LeaveGuard";
 import { useApp } from "@/context/AppContext";
 import { PhotoFlowContext } from "@/context/PhotoFlowContext";
@@ -40,7 +41,7 @@ function Flow({ target, entry }: Props) {
         finish: { run: finish.run, busy },
       }}
     >
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={stackOptions} />
       <LeaveGuard
         unsaved={corrected}
         saving={finish.busy}

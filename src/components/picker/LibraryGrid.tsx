@@ -9,7 +9,7 @@ import { showToast } from "@/components/ui/toast";
 import { useApp } from "@/context/AppContext";
 import { usePhotoFlow } from "@/context/PhotoFlowContext";
 import { useLibraryPages, useWalkPhotos } from "@/hooks/useLibrary";
-import { MAX_OUTING_PHOTOS } from "@/outing/model";
+import { MAX_OUTING_PHOTOS, type LibraryPhoto } from "@/outing/model";
 import { onPhone } from "@/services/systemClock";
 
 type Props = {
@@ -24,7 +24,7 @@ export function LibraryGrid({ to }: Props) {
   const walk = useWalkPhotos(to === undefined ? outing : null);
   const library = useLibraryPages(to);
   const groupsIn = useCallback(
-    (data: typeof library.data) =>
+    (data?: { pages: LibraryPhoto[][] }) =>
       groupByDay(walk.data ?? [], data?.pages.flat() ?? [], (at) => onPhone(clock, at)),
     [walk.data, clock],
   );

@@ -9,7 +9,7 @@ import { Fill, Panel, Row } from "@/components/ui/layout";
 import { Arrive } from "@/components/ui/motion/Arrive";
 import { Notice } from "@/components/ui/Notice";
 import { PillButton } from "@/components/ui/PillButton";
-import { Screen, ScreenBody, ScreenFoot } from "@/components/ui/Screen";
+import { Ornament, Screen, ScreenBody, ScreenFoot } from "@/components/ui/Screen";
 import { Spinner } from "@/components/ui/Spinner";
 import { TextButton } from "@/components/ui/TextButton";
 import { TopBar } from "@/components/ui/TopBar";
@@ -59,8 +59,10 @@ export function ProScreen() {
       <TopBar title={t("pro.name")} leaveLabel={t("common.close")} />
       <ScreenBody covered={0}>
         <View style={[styles.centred, styles.pitch]}>
-          <Trail width={190} />
-          <Copy as="heading" centred>
+          <Ornament>
+            <Trail width={190} />
+          </Ornament>
+          <Copy as="title" centred>
             {t(isPro ? "pro.active" : "pro.headline")}
           </Copy>
           <Copy tone="quiet" centred>

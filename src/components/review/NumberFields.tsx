@@ -24,6 +24,7 @@ export function NumberFields<Name extends Unit>({ names, values, onChange }: Pro
             placeholder="0"
             inputMode="numeric"
             maxLength={4}
+            maxFontSizeMultiplier={1.3}
             selectTextOnFocus
             // Chinese and Japanese keyboards may type full-width digits.
             onChangeText={(text) => onChange(name, text.normalize("NFKC").trim())}

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NumberFields } from "./NumberFields";
-import { Copy } from "@/components/ui/Copy";
+import { ErrorLine } from "@/components/ui/ErrorLine";
 import { PillButton } from "@/components/ui/PillButton";
 import { useApp } from "@/context/AppContext";
 import { usePhotoFlow } from "@/context/PhotoFlowContext";
@@ -51,11 +51,7 @@ export function SetTimeForm({ photo, onDone }: Props) {
     <>
       <NumberFields names={["year", "month", "day"]} values={fields} onChange={onChange} />
       <NumberFields names={["hour", "minute"]} values={fields} onChange={onChange} />
-      {wallClock === null && (
-        <Copy as="small" tone="danger" role="alert">
-          {t("time.invalid")}
-        </Copy>
-      )}
+      {wallClock === null && <ErrorLine message={t("time.invalid")} />}
       <PillButton label={t("common.save")} disabled={wallClock === null} onPress={save} />
     </>
   );

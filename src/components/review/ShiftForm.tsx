@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { NumberFields } from "./NumberFields";
 import { PhotoThumb } from "@/components/photos/PhotoThumb";
 import { Copy } from "@/components/ui/Copy";
+import { ErrorLine } from "@/components/ui/ErrorLine";
 import { Section } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/motion/Tappable";
 import { PillButton } from "@/components/ui/PillButton";
@@ -91,11 +92,7 @@ export function ShiftForm({ photo: first, onDone }: Props) {
         values={fields}
         onChange={(name, value) => setFields({ ...fields, [name]: value })}
       />
-      {!valid && (
-        <Copy as="small" tone="danger" role="alert">
-          {t("time.digitsOnly")}
-        </Copy>
-      )}
+      {!valid && <ErrorLine message={t("time.digitsOnly")} />}
       <PillButton
         label={t("time.shift", { count: chosen.length })}
         disabled={ms === 0 || chosen.length === 0}

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { DarkTheme, ThemeProvider } from "expo-router/react-navigation";
 import { StyleSheet, View } from "react-native";
 
+import { stackOptions } from "./stackOptions";
 import { CardStage } from "@/components/card/CardStage";
 import { ToastHost } from "@/components/ui/toast";
 import { useApp } from "@/context/AppContext";
@@ -20,7 +21,7 @@ export function RootLayout() {
         <CardStage />
       </View>
       <View style={styles.screens}>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={stackOptions}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="pro" options={sideTrip} />
           <Stack.Screen name="cover" options={sideTrip} />

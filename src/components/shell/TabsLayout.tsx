@@ -1,10 +1,13 @@
 import { BlurView } from "expo-blur";
+import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
+import { Fill } from "@/components/ui/layout";
 import { palette, textRoles } from "@/theme/tokens";
 
 const BAR_HEIGHT = 58;
@@ -21,11 +24,17 @@ const tab = (title: string, icon: IconName) => ({
   ),
 });
 
+/** The tab behind is hidden outright, so that a keyboard's focus cannot wander into it. */
+function TabPage({ children }: { children: ReactNode }) {
+  return <Fill style={!useIsFocused() && styles.hidden}>{children}</Fill>;
+}
+
 export function TabsLayout() {
   const { t } = useTranslation();
   const height = useTabBarHeight();
   return (
     <Tabs
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.text,
@@ -48,6 +57,7 @@ const styles = StyleSheet.create({
   bar: {
     position: "absolute",
     borderTopColor: palette.hairline,
-    backgroundColor: blurs ? palette.scrim : palette.bar,
+    backgroundColor: blurs ? palette.scrim : palette.ground,
   },
+  hidden: { display: "none" },
 });

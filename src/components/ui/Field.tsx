@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { Copy } from "./Copy";
+import { ErrorLine } from "./ErrorLine";
 import { Row } from "./layout";
 import { corner, palette, space, typeface } from "@/theme/tokens";
 import { textLength } from "@/utils/text";
@@ -50,11 +51,7 @@ export function Field({ label, limit, input: Input = TextInput, onFocus, ...rest
           over && styles.over,
         ]}
       />
-      {over && (
-        <Copy as="small" tone="danger" role="alert">
-          {t("common.tooLong", { limit })}
-        </Copy>
-      )}
+      {over && <ErrorLine message={t("common.tooLong", { limit })} />}
     </View>
   );
 }

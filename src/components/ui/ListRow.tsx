@@ -33,7 +33,7 @@ export function ListRow({ label, hint, value, icon, danger, busy, onPress }: Pro
         )}
       </Fill>
       {value && (
-        <Copy tone="quiet" style={styles.value}>
+        <Copy tone="quiet" maxFontSizeMultiplier={1.4} style={styles.value}>
           {value}
         </Copy>
       )}

@@ -4,6 +4,7 @@ import { Copy } from "./Copy";
 import { Icon } from "./Icon";
 import { Row } from "./layout";
 import { TextButton } from "./TextButton";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { corner, palette, space } from "@/theme/tokens";
 
 export type NoticeAction = { label: string; onPress: () => void };
@@ -17,6 +18,7 @@ type Props = {
 
 /** A banner: one thing to know, and at most one thing to do about it. */
 export function Notice({ message, action, warns, style }: Props) {
+  useAnnouncement(message);
   return (
     <Row role={warns ? "alert" : "status"} style={[styles.notice, style]}>
       {warns && <Icon name="warning" size={20} tone="accent" />}

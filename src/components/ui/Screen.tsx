@@ -1,9 +1,10 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
+import { createContext, useContext, type ReactNode } from "react";
 import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ToastHost } from "./toast";
+import { useSize } from "@/hooks/useSize";
 import { palette, space } from "@/theme/tokens";
 
 type Props = {
@@ -12,18 +13,28 @@ type Props = {
   modal?: boolean;
 };
 
+const ROOMY_HEIGHT = 720;
+const IsRoomy = createContext(true);
+
 export function Screen({ children, modal }: Props) {
   const insets = useSafeAreaInsets();
+  const [size, onLayout] = useSize();
   const top = modal && Platform.OS === "ios" ? 0 : insets.top;
   return (
     <LinearGradient
       colors={palette.canvas}
+      onLayout={onLayout}
       style={[styles.screen, { paddingTop: top + space.snug }]}
     >
-      {children}
+      <IsRoomy value={!size || size.height >= ROOMY_HEIGHT}>{children}</IsRoomy>
       {modal && <ToastHost top={top} />}
     </LinearGradient>
   );
+}
+
+/** A drawing that gives way on the smallest phones, to keep words and buttons in view. */
+export function Ornament({ children }: { children: ReactNode }) {
+  return useContext(IsRoomy) && children;
 }
 
 /** A screen's scrolling content, clear of the home bar or of whatever else covers its foot. */

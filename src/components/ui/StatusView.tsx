@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Copy } from "./Copy";
 import { Arrive } from "./motion/Arrive";
 import { PillButton } from "./PillButton";
+import { Ornament } from "./Screen";
 import { Spinner } from "./Spinner";
 import { Trail } from "./Trail";
 import { space } from "@/theme/tokens";
@@ -13,11 +14,15 @@ import { space } from "@/theme/tokens";
 type Props = { title: string; body?: string; art?: ReactNode; children?: ReactNode };
 
 /** An empty, waiting or failed state: what happened, and the buttons that lead on. */
-export function StatusMessage({ title, body, art = <Trail />, children }: Props) {
+export function StatusMessage({ title, body, art, children }: Props) {
   return (
     <View style={styles.message}>
       <Arrive style={styles.words}>
-        {art}
+        {art ?? (
+          <Ornament>
+            <Trail />
+          </Ornament>
+        )}
         <Copy as="heading" role="heading" centred style={styles.title}>
           {title}
         </Copy>

@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Copy } from "./Copy";
 import { TextButton } from "./TextButton";
 import { useGoBack } from "@/hooks/useGoBack";
-import { space } from "@/theme/tokens";
+import { useSize } from "@/hooks/useSize";
+import { space, TOUCH } from "@/theme/tokens";
 
 type Props = {
   title: string;
@@ -16,15 +17,23 @@ type Props = {
 
 export function TopBar({ title, leaveLabel, onLeave, action }: Props) {
   const goBack = useGoBack();
+  const [left, onLeftLayout] = useSize();
+  const [right, onRightLayout] = useSize();
+  // Both sides take the wider one's width, which centres the title in any language and text size.
+  const side = [styles.side, { minWidth: Math.max(left?.width ?? TOUCH, right?.width ?? 0) }];
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
-        <TextButton kind="quiet" label={leaveLabel} onPress={onLeave ?? goBack} />
+      <View style={side}>
+        <View onLayout={onLeftLayout}>
+          <TextButton kind="quiet" label={leaveLabel} onPress={onLeave ?? goBack} />
+        </View>
       </View>
       <Copy as="title" role="heading" centred maxFontSizeMultiplier={1.3} style={styles.title}>
         {title}
       </Copy>
-      <View style={[styles.side, styles.end]}>{action}</View>
+      <View style={[side, styles.end]}>
+        <View onLayout={onRightLayout}>{action}</View>
+      </View>
     </View>
   );
 }
@@ -37,7 +46,7 @@ const styles = StyleSheet.create({
     gap: space.tight,
     paddingHorizontal: space.item,
   },
-  side: { flex: 1, minWidth: 82, flexDirection: "row" },
+  side: { flexDirection: "row" },
   end: { justifyContent: "flex-end" },
-  title: { flexShrink: 1 },
+  title: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
@@ -15,7 +15,6 @@ export const hideToast = () => Toast.hide();
 export function showToast(message: string, extras: Extras = {}) {
   const visibilityTime = extras.action || extras.warns ? 8000 : 3500;
   Toast.show({ type: "notice", text1: message, props: extras, visibilityTime });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 function drawToast({ text1 = "", isVisible, props: { action, warns } }: ToastConfigParams<Extras>) {

@@ -59,7 +59,7 @@ export const ja: Messages = {
     defaultTitle: "わたしの街歩き",
     outings_one: "{{count}}件のおでかけ",
     outings_other: "{{count}}件のおでかけ",
-    emptyTitle: "まだ記録がありません",
+    emptyTitle: "記録がありません",
     emptyBody: "散歩を記録するか、撮った写真からカードを作りましょう。",
     start: "記録を開始",
     create: "写真から作成",

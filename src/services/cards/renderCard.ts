@@ -23,13 +23,12 @@ export async function snapshotOf({ maps, files, connectivity }: App, tile: MapTi
   return quietly(fileWithin(files, SNAPSHOT_LIMIT_MS, maps.snapshot(tile)));
 }
 
-export function backdropOf({ files, photoLibrary }: App, photo: LibraryPhoto) {
-  const uri = photoLibrary.uriOf(photo.assetId, "full");
-  return cutOut(files, uri, { ...photo, crop: WHOLE_PHOTO }, BACKDROP_SIZE);
+export function backdropOf(app: App, photo: LibraryPhoto) {
+  const uri = app.photoLibrary.uriOf(photo.assetId, "full");
+  return cutOut(app, uri, { ...photo, crop: WHOLE_PHOTO }, BACKDROP_SIZE);
 }
 
-/** Draws a card into a temporary JPEG. Every step has a time limit. Call it one at a time. */
-export async function renderCard(app: App, content: CardContent): Promise<string> {
+async function attempt(app: App, content: CardContent): Promise<string> {
   const { files, photoLibrary, capture } = app;
   const stage = stageOf(app);
   const key = randomUUID();
@@ -59,15 +58,32 @@ export async function renderCard(app: App, content: CardContent): Promise<string
     for (const [index, photo] of content.photos.entries()) {
       const frame = collage.frames[index];
       const uri = photoLibrary.uriOf(photo.assetId, "full");
-      if (frame) photos.push(await scrap(cutOut(files, uri, photo, sizeOf(frame))));
+      if (frame) photos.push(await scrap(cutOut(app, uri, photo, sizeOf(frame))));
     }
     const behind = content.material === "none" ? null : content.main;
     const backdrop = behind && (await scrap(backdropOf(app, behind)));
     const view = await show<View>({ photos, backdrop, map: await map }, (onShown) => ({ onShown }));
+    await app.system.whenInFront();
     return await fileWithin(files, STEP_LIMIT_MS, capture.captureView(view, CARD_SIZE));
   } finally {
     stage.setState({ card: null });
     for (const making of scraps)
       void quietly(making.then(async (uri) => uri && files.discard(uri)));
+  }
+}
+
+/** Draws a card into a temporary JPEG. Every step has a time limit. Call it one at a time. */
+export async function renderCard(app: App, content: CardContent): Promise<string> {
+  let wasAway = false;
+  const stopWatching = app.system.onForeground(() => (wasAway = true));
+  try {
+    return await attempt(app, content);
+  } catch (error) {
+    // Nothing draws while the app is in the background, so a limit that ran out there is no failure.
+    await app.system.whenInFront();
+    if (!wasAway) throw error;
+    return await attempt(app, content);
+  } finally {
+    stopWatching();
   }
 }

@@ -15,6 +15,8 @@ export interface SystemSettings {
   openSettings(): Promise<void>;
   /** Fires on each return to the app, when language, permissions or purchases may have changed. */
   onForeground(listener: () => void): Unsubscribe;
+  /** Resolves at once, or on the next return to the app. */
+  whenInFront(): Promise<void>;
 }
 
 export interface Connectivity {

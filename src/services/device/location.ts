@@ -1,6 +1,6 @@
 import * as Location from "expo-location";
 import pLimit from "p-limit";
-import { AppState, PermissionsAndroid } from "react-native";
+import { PermissionsAndroid } from "react-native";
 
 import type { Fix, LocationAccess, LocationRequest, LocationService } from "../contracts/location";
 import { isAndroidFrom } from "./androidVersion";
@@ -36,15 +36,6 @@ async function currentAccess(): Promise<LocationAccess> {
   if (!granted) return "refused";
   return ios?.accuracy === "reduced" || android?.accuracy === "coarse" ? "approximate" : "granted";
 }
-
-const untilInFront = () =>
-  new Promise<void>((resolve) => {
-    if (AppState.currentState === "active") return resolve();
-    const unsubscribe = system.onForeground(() => {
-      unsubscribe();
-      resolve();
-    });
-  });
 
 function unwatch() {
   clearTimeout(rewatchTimer);
@@ -126,7 +117,7 @@ export const location: LocationService = {
     const own = { ...request };
     current = own;
     // "While using" permission only covers updates that begin with the app in front.
-    await untilInFront();
+    await system.whenInFront();
     await inTurn(turnOn, own);
   },
 

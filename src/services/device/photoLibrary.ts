@@ -28,8 +28,9 @@ const photoFrom = ({ id, filename, width, height, creationTime }: Listing): Libr
 async function describe(id: string): Promise<LibraryPhoto> {
   // Always a new Asset: on iOS an old one keeps answering for a deleted photo.
   const asset = new Asset(id);
-  const [shape, filename, creationTime] = await Promise.all([
-    asset.getShape(),
+  // Its first getter fetches the photo, with no lock against a second.
+  const shape = await asset.getShape();
+  const [filename, creationTime] = await Promise.all([
     // This rejects for a nameless photo, which a listing gives as null.
     asset.getFilename().catch(() => null),
     asset.getCreationTime(),
@@ -40,9 +41,9 @@ async function describe(id: string): Promise<LibraryPhoto> {
 async function readFacts(photo: LibraryPhoto): Promise<PhotoFacts> {
   const asset = new Asset(photo.assetId);
   // Android measures the file here if its listing had no size.
-  const [shape, tags] = await Promise.all([asset.getShape(), readTags(asset)]);
+  const shape = await asset.getShape();
   if (!shape) throw new Error(`${photo.fileName} is not a readable image`);
-  return { ...photo, ...shape, ...tags };
+  return { ...photo, ...shape, ...(await readTags(asset)) };
 }
 
 const isInCloud = async (assetId: string) =>

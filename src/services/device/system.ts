@@ -3,6 +3,7 @@ import { getCalendars, getLocales } from "expo-localization";
 import { AppState, Linking } from "react-native";
 
 import type { SystemSettings } from "../contracts/system";
+import { nextSignal } from "@/utils/signal";
 
 export const system: SystemSettings = {
   appVersion: Constants.expoConfig?.version ?? "",
@@ -14,5 +15,8 @@ export const system: SystemSettings = {
       if (state === "active") listener();
     });
     return () => subscription.remove();
+  },
+  whenInFront: async () => {
+    if (AppState.currentState !== "active") await nextSignal(system.onForeground);
   },
 };

@@ -57,6 +57,11 @@ expoModule("ExpoImageManipulator", {
 
 expoModule("ExpoImage", {
   Image: class {},
+  async loadAsync({ uri }, { maxWidth, maxHeight }) {
+    const size = await decode(uri);
+    const scale = Math.min(1, maxWidth / size.width, maxHeight / size.height);
+    return held(resized(size, { width: size.width * scale }));
+  },
   clearDiskCache: async () => bitmaps.clearedCaches.push("disk") > 0,
   clearMemoryCache: async () => bitmaps.clearedCaches.push("memory") > 0,
 });

@@ -4,7 +4,7 @@ import MapView, { Marker, type LatLng } from "react-native-maps";
 
 import { MARKER_BOX, ROUTE_WIDTH, type LiveMapProps } from "../../contracts/maps";
 import { datumOf } from "./datum";
-import { CentredMarker, MapLine } from "./overlays";
+import { CentredMarker, MapLine, piecesOf } from "./overlays";
 import { useCamera } from "./useCamera";
 import { PlainMap } from "@/components/map/PlainMap";
 import { palette } from "@/theme/tokens";
@@ -19,6 +19,11 @@ export function PlatformMap(props: LiveMapProps) {
   const datum = datumOf(mode);
   const movePin = ({ nativeEvent }: { nativeEvent: { coordinate: LatLng } }) =>
     pin?.onMove(datum.fromMap(nativeEvent.coordinate));
+
+  // Android loses track of a child inserted before others, so each key holds those before it:
+  // a change remounts the rest, and children are only ever added at the end.
+  const keys = [piecesOf(line).length, ...markers.map(({ key }) => key), "pin"];
+  const keyAt = (index: number) => keys.slice(0, index + 2).join();
 
   useEffect(() => {
     if (ready) return;
@@ -43,9 +48,9 @@ export function PlatformMap(props: LiveMapProps) {
         onPress={movePin}
       >
         <MapLine line={line} datum={datum} color={palette.accent} width={ROUTE_WIDTH} />
-        {markers.map(({ key, position, view, action }, index) => (
+        {markers.map(({ position, view, action }, index) => (
           <CentredMarker
-            key={key}
+            key={keyAt(index)}
             coordinate={datum.toMap(position)}
             zIndex={index}
             style={styles.marker}
@@ -57,6 +62,7 @@ export function PlatformMap(props: LiveMapProps) {
         ))}
         {pin && (
           <Marker
+            key={keyAt(markers.length)}
             coordinate={datum.toMap(pin.position)}
             zIndex={markers.length}
             pinColor={palette.accent}

@@ -9,10 +9,12 @@ import { splitAtMeridian } from "@/outing/mapFrame";
 const DATE_LINE = 180;
 const MIDDLE = { x: 0.5, y: 0.5 };
 
+export const piecesOf = (line: readonly Position[]) => splitAtMeridian(line, DATE_LINE);
+
 type LineProps = { line: readonly Position[]; datum: Datum; color: string; width: number };
 
 export const MapLine = memo(function MapLine({ line, datum, color, width }: LineProps) {
-  return splitAtMeridian(line, DATE_LINE).map((piece, index) => (
+  return piecesOf(line).map((piece, index) => (
     <Polyline
       key={index}
       coordinates={piece.map(datum.toMap)}
