@@ -9,15 +9,22 @@ const PATIENCE = { timeout: 120_000 };
 
 /** Uses the app and its control panel as a person would, for tests, benchmarks and screenshots. */
 export function drive(page: Page) {
+  let tappedAt = 0;
   // Screens further down the stack stay in the page, hidden.
   const id = (testId: string | RegExp) => page.getByTestId(testId).filter({ visible: true });
   const text = (words: string | RegExp) =>
     page.getByText(words, { exact: true }).filter({ visible: true });
   const control = (name: string | RegExp, role: Role = "button") =>
     page.getByRole(role, { name, exact: true }).last();
-  const tap = (name: string | RegExp, role?: Role) => control(name, role).click();
   const panelIdle = () => expect(page.getByTestId("dev-busy")).toHaveCount(0, PATIENCE);
   const cardImage = id("card-image").locator("img").last();
+
+  /** Never so soon after the last that the app would take the two for a double tap. */
+  async function tap(name: string | RegExp, role?: Role) {
+    await page.waitForTimeout(Math.max(tappedAt + 330 - Date.now(), 0));
+    await control(name, role).click();
+    tappedAt = Date.now();
+  }
 
   async function press(name: string) {
     await id(`dev-${name}`).click();

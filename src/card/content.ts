@@ -62,3 +62,6 @@ export const drawnKeyOf = ({ photos, main, autoTitle, ...rest }: CardContent) =>
     photos.map(({ id, crop, lat, lon }) => [id, crop.x, crop.y, crop.w, crop.h, lat, lon]),
     pathOf(photos).map(({ photoId }) => photoId),
   ]);
+
+/** The stored image no longer shows what the entry says. */
+export const isBehind = (entry: Entry) => entry.card.drawnKey !== drawnKeyOf(contentOf(entry));

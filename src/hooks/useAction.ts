@@ -47,5 +47,5 @@ export function useAction<Result, Input = void>(
   );
 
   const { isPending: busy, isError: failed, isSuccess: done, data: result } = mutation;
-  return { run, busy, failed, done, result };
+  return { run, busy, failed, done, result, forget: mutation.reset };
 }

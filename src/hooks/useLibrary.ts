@@ -2,8 +2,8 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useRef } from "react";
 
 import { useApp } from "@/context/AppContext";
-import { momentOf, type LibraryPhoto, type Outing } from "@/outing/model";
-import { readPhotos } from "@/services/photoReader";
+import type { Outing } from "@/outing/model";
+import { readLibraryPage } from "@/services/libraryPages";
 
 const PAGE_SIZE = 80;
 const MOST_WALK_PHOTOS = 500;
@@ -25,41 +25,39 @@ export function usePhotoAccess() {
 
 /** The library, newest first and a page at a time, from `to` backwards. */
 export function useLibraryPages(to: number | undefined) {
-  const { photoLibrary } = useApp();
+  const app = useApp();
   return useInfiniteQuery({
     queryKey: ["library", "pages", to],
     initialPageParam: 0,
-    queryFn: ({ pageParam }) => photoLibrary.listPage({ offset: pageParam, limit: PAGE_SIZE, to }),
-    getNextPageParam: (page, _, offset) => (page.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
+    queryFn: ({ pageParam }) => readLibraryPage(app, { offset: pageParam, limit: PAGE_SIZE, to }),
+    getNextPageParam: ({ next }) => next,
     gcTime: 0,
   });
 }
 
 /** The photos taken between a recording's start and end. */
 export function useWalkPhotos(outing: Outing | null) {
-  const { photoLibrary } = useApp();
+  const app = useApp();
   const { startedAt: from, endedAt: to } = outing?.kind === "recorded" ? outing : {};
   return useQuery({
     queryKey: ["library", "walk", from, to],
-    queryFn: () =>
-      from && to ? photoLibrary.listPage({ offset: 0, limit: MOST_WALK_PHOTOS, from, to }) : [],
+    queryFn: async () =>
+      from && to
+        ? (await readLibraryPage(app, { offset: 0, limit: MOST_WALK_PHOTOS, from, to })).photos
+        : [],
     gcTime: 0,
   });
 }
 
-/** When a listed photo was taken by the clocks of that place, once its tags have been read. */
-export function useLocalMoment(photo: LibraryPhoto | undefined) {
-  const app = useApp();
-  return useQuery({
-    queryKey: ["library", "moment", photo?.assetId],
-    queryFn: async () =>
-      (await readPhotos(app, photo ? [photo] : [])).photos.map(momentOf)[0] ?? null,
-    gcTime: 10_000,
-  }).data;
-}
-
-export function usePositionsHidden(): boolean {
+/** What the system keeps from the app: the photos, only their positions, or nothing. */
+export function useWithheld() {
   const { photoLibrary } = useApp();
-  const queryFn = () => photoLibrary.hidesPositions();
-  return useQuery({ queryKey: ["library", "hidesPositions"], queryFn, gcTime: 0 }).data ?? false;
+  return useQuery({
+    queryKey: ["library", "withheld"],
+    queryFn: async () => {
+      if ((await photoLibrary.currentAccess()) === "refused") return "photos";
+      return (await photoLibrary.hidesPositions()) ? "positions" : null;
+    },
+    gcTime: 0,
+  }).data;
 }

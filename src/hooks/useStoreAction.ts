@@ -11,6 +11,7 @@ export function useStoreAction(kind: "buy" | "restore") {
   const pro = proOf(useApp());
   return useAction(async () => pro[kind](), {
     failure: t("pro.failed"),
-    onDone: (outcome) => outcome !== "cancelled" && showToast(t(`pro.${outcome}`)),
+    onDone: (outcome) =>
+      outcome !== "cancelled" && outcome !== "pending" && showToast(t(`pro.${outcome}`)),
   });
 }

@@ -6,6 +6,12 @@ import type { Messages } from "./locales/en";
 import { localDayOf, wallClockOf, type Moment } from "@/outing/localTime";
 import type { StatValue } from "@/outing/stats";
 
+// All four languages write numbers this way.
+const KILOMETRES = new Intl.NumberFormat("en", {
+  minimumFractionDigits: 2,
+  maximumFractionDigits: 2,
+});
+
 const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, "0");
 const sixtieths = (value: number) => `${Math.floor(value / 60)}:${twoDigits(value % 60)}`;
 
@@ -24,7 +30,7 @@ export function createFormat(t: TFunction, language: Language, uses24Hours: bool
       case "dayPart":
         return t(`values.${value.part}`);
       case "km":
-        return t("values.km", { amount: (value.amount / 1000).toFixed(2) });
+        return t("values.km", { amount: KILOMETRES.format(value.amount / 1000) });
       case "m":
         return t("values.m", { amount: Math.round(value.amount) });
       case "stopwatch":

@@ -3,13 +3,17 @@ import { project, unproject, type MapFrame, type Point } from "./mapFrame";
 import type { Stop } from "./timeline";
 import { pairs } from "@/utils/lists";
 
-const PIN_SPACING = 32;
+const PIN_SPACING = 36;
 const ARROW_SPACING = 90;
 const MOST_ARROWS = 24;
 
 export type PinGroup = { number: number; position: Position; photoIds: string[] };
 
 const gap = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** The positions whose pins would overlap one at `spot`. */
+export const crowdAround = (spot: Position, positions: readonly Position[], frame: MapFrame) =>
+  positions.filter((other) => gap(project(frame, other), project(frame, spot)) < PIN_SPACING);
 
 /** Photos that would overlap at this zoom share the pin of the earliest. */
 export function groupPins(stops: readonly Stop[], frame: MapFrame): PinGroup[] {
@@ -34,7 +38,7 @@ export function arrowsAlong(line: readonly Position[], pins: readonly Position[]
     const inView =
       middle.x > 0 && middle.y > 0 && middle.x < frame.width && middle.y < frame.height;
     if (wrapsRound || !inView || gap(a, b) === 0) continue;
-    if (taken.some((pin) => gap(pin, middle) < PIN_SPACING * 0.75)) continue;
+    if (taken.some((pin) => gap(pin, middle) < PIN_SPACING * 0.6)) continue;
     if (arrows.some((arrow) => gap(arrow, middle) < ARROW_SPACING)) continue;
     arrows.push({ ...middle, heading: (Math.atan2(b.y - a.y, b.x - a.x) * 180) / Math.PI });
     if (arrows.length === MOST_ARROWS) break;

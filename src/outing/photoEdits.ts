@@ -21,6 +21,8 @@ export const takenOffMap = (photo: OutingPhoto): OutingPhoto => ({
   lon: null,
   altitudeM: null,
   locationSource: "none",
+  // The zone came with the position, so it now stands only until a neighbour has one to lend.
+  offsetSource: photo.offsetSource === "position" ? "neighbour" : photo.offsetSource,
   placeName: null,
   city: null,
   placeNameEdited: false,

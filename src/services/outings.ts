@@ -7,7 +7,7 @@ import { nameOuting } from "./names/nameOuting";
 import { whereIs } from "./photoReader";
 import { recorderOf } from "./recording/recorder";
 import { onPhone } from "./systemClock";
-import { contentOf, drawnKeyOf } from "@/card/content";
+import { isBehind } from "@/card/content";
 import { withCard, withOuting, withOutingPhotos } from "@/card/edits";
 import { blankCard } from "@/card/plan";
 import { readIsPro } from "@/db/entitlement";
@@ -48,8 +48,7 @@ export async function changeOutingPhotos(
   await app.db.write((sql) =>
     changeEntry(sql, outingId, (stored) => {
       const changed = withOuting(withOutingPhotos(stored, change), { updatedAt: app.clock.now() });
-      const isCurrent = drawnKeyOf(contentOf(changed)) === stored.card.drawnKey;
-      return withCard(changed, { renderState: isCurrent ? "ok" : "rendering" });
+      return withCard(changed, { renderState: isBehind(changed) ? "rendering" : "ok" });
     }),
   );
   void completeOuting(app, outingId);

@@ -17,7 +17,7 @@ export const palette = {
   onAccent: "#1A1206",
   danger: "#FF9585",
   cover: ["#2B4050", "#1B232A"],
-  coverShade: ["rgba(6,9,12,0)", "rgba(6,9,12,0.62)", "rgba(6,9,12,0.82)"],
+  coverShade: ["rgba(6,9,12,0)", "rgba(6,9,12,0.62)"],
   mapGround: "#212B31",
 } as const;
 

@@ -84,13 +84,15 @@ test("the review flags what is wrong, and each fault is put right from its row",
   await expect(app.text("Discard your changes?")).toBeVisible();
 });
 
-test("unplaced photos follow one another, and only Save makes a location", async ({ app }) => {
+test("unplaced photos follow one another, and a double tap on Save places only one", async ({
+  app,
+}) => {
   await app.open();
   await app.tap("Create from Photos");
   await app.choose(samples("amsterdam", 3, 4, 5, 9));
   await app.id("stop-amsterdam-04.jpg").getByRole("button", { name: "Place", exact: true }).click();
   await expect(app.text("1 more to place")).toBeVisible();
-  await app.tap("Save");
+  await app.control("Save").dblclick({ delay: 40 });
   await app.tap("Skip");
   await expect(app.id("stop-amsterdam-09.jpg")).toContainText("No location");
   await expect(app.id("stop-amsterdam-04.jpg")).toContainText(/\+\d+ m/);

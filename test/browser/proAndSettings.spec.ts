@@ -38,9 +38,11 @@ test("after a refund a Pro card keeps its image, and editing says what it will r
   await app.page.reload();
   const before = await app.cardFile();
 
-  await app.tap("Edit card");
-  await expect(app.text("This card uses Pro options")).toBeVisible();
-  await app.tap("Cancel");
+  for (const wayIn of ["Edit card", "Edit photos"]) {
+    await app.tap(wayIn);
+    await expect(app.text("This card uses Pro options")).toBeVisible();
+    await app.tap("Cancel");
+  }
   expect((await app.cardFile()).equals(before)).toBe(true);
   await expect(app.id("stat-photos")).toHaveText("5");
 

@@ -88,3 +88,17 @@ test("each reason for not starting is named, and a failed start can be retried o
   await expect(app.id("dev-location-state")).toHaveText("off");
   await expect(app.control("Start outing")).toBeVisible();
 });
+
+test("a permission granted or withdrawn in Settings shows on the return to the app", async ({
+  app,
+}) => {
+  await app.open({ switches: { "location-access": "refused" } });
+  await app.tap("Start outing");
+  await app.tap("Open Settings");
+  await app.set("location-access", "granted");
+  await expect(app.text("Ready when you are")).toBeVisible();
+  await start(app);
+  await app.tap("Back");
+  await app.set("location-access", "off");
+  await expect(app.control(/^Location is switched off/)).toBeVisible();
+});

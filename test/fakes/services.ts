@@ -10,6 +10,10 @@ export function fakePhotoLibrary() {
       if (!assets.has(assetId)) throw new Error("unreadable");
       return assets.get(assetId);
     },
+    listPage: async ({ offset, limit }) =>
+      [...assets.values()]
+        .sort((a, b) => b.libraryTime - a.libraryTime)
+        .slice(offset, offset + limit),
     find: async (assetId) => assets.get(assetId) ?? null,
     isInCloud: async (assetId) => assets.get(assetId)?.inCloud === true,
     async download(assetId) {

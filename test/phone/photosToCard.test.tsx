@@ -23,8 +23,10 @@ async function pass(ms) {
   }
 }
 
+const press = (control) => fireEvent.press(control, { nativeEvent: {} });
+
 async function tap(name, ms = 1000, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
+  press(screen.getByRole(role, { name }));
   await pass(ms);
 }
 
@@ -46,7 +48,7 @@ test("from the phone's entry point, photos become a saved card that can be edite
   expect(phone.prompts).toEqual([]);
 
   await tap("Create from Photos");
-  for (const number of [3, 1, 2]) fireEvent.press(screen.getByTestId(`photo-IMG_${number}.JPG`));
+  for (const number of [3, 1, 2]) press(screen.getByTestId(`photo-IMG_${number}.JPG`));
   await tap("Next");
   await tap("Continue", 12_000);
   expect(screen.getByTestId("card-image")).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { facts, namesOf, walkFacts } from "../support/photos";
 import { startApp } from "../support/testApp";
 import { groupByDay } from "@/components/picker/gridRows";
 import { placedAt } from "@/outing/photoEdits";
+import { readLibraryPage } from "@/services/libraryPages";
 import { readPhotos } from "@/services/photoReader";
 import { createSelection } from "@/stores/selection";
 
@@ -40,15 +41,33 @@ test("a correction survives deselecting and picking again", async () => {
   expect(await photos()).toMatchObject([{ lat: 1, locationSource: "manual" }]);
 });
 
-test("the grid keeps a day abroad together, though the phone's midnight falls within it", () => {
-  const inAmsterdam = (time) =>
-    facts(time, null, { libraryTime: Date.parse(`2026-04-${time}+02:00`) });
-  const library = ["11T12:20", "11T09:02", "11T08:10", "10T19:00"].map(inAmsterdam);
-  const listed = [...library, library[3], facts("undated", null)];
-  const groups = groupByDay([], listed, (at) => ({ at, offsetMin: -420 }));
-  expect(groups.map(({ photos }) => namesOf(photos))).toEqual([
-    ["11T12:20", "11T09:02", "11T08:10"],
+test("the grid's days are those of the place, however far from the phone's zone", async () => {
+  const { app, phone } = await startApp();
+  // The phone is in Tokyo, where midnight falls at 08:00 in Los Angeles.
+  for (const time of ["12T00:10", "11T23:30", "11T09:00", "11T07:00", "10T19:00"]) {
+    phone.photoLibrary.add(
+      facts(time, null, { libraryTime: Date.parse(`2026-04-${time}-07:00`), offsetTag: "-07:00" }),
+    );
+  }
+  phone.photoLibrary.add(facts("undated", null));
+  const { photos } = await readLibraryPage(app, { offset: 0, limit: 80 });
+  expect(groupByDay([], [...photos, photos[1]]).map((group) => namesOf(group.photos))).toEqual([
+    ["12T00:10"],
+    ["11T23:30", "11T09:00", "11T07:00"],
     ["10T19:00"],
     ["undated"],
   ]);
+});
+
+test("a sparse library is paged with few reads at a time, and no photo is missed", async () => {
+  const { app, phone } = await startApp();
+  for (let day = 0; day < 40; day++)
+    phone.photoLibrary.add(facts(`d${day}`, null, { libraryTime: 1.7e12 - day * 86_400_000 }));
+  const sizes = [];
+  for (let offset = 0; offset !== null;) {
+    const { photos, next } = await readLibraryPage(app, { offset, limit: 80 });
+    sizes.push(photos.length);
+    offset = next;
+  }
+  expect(sizes).toEqual([16, 16, 8]);
 });

@@ -15,12 +15,10 @@ import { WordsTab } from "./WordsTab";
 import { collageOf } from "@/card/collage";
 import { hasOverlongWords, withPhoto } from "@/card/edits";
 import type { Entry } from "@/card/model";
-import { needsPro } from "@/card/plan";
 import { WithEntry } from "@/components/outing/WithEntry";
-import { Dialog } from "@/components/ui/Dialog";
+import { ResetWarning } from "@/components/pro/ResetWarning";
 import { Fill } from "@/components/ui/layout";
 import { LeaveGuard } from "@/components/ui/LeaveGuard";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { TextButton } from "@/components/ui/TextButton";
@@ -48,7 +46,6 @@ function Editor({ stored, isPro }: { stored: Entry; isPro: boolean }) {
   const [tab, setTab] = useState(TABS.find((id) => id === params.tab) ?? "photos");
   const [room, setRoom] = useState<number | null>(null);
   const [cropId, setCropId] = useState<string | null>(null);
-  const [resetAccepted, acceptReset] = useState(false);
   const save = useAction(() => cardMaker.save(entry), { failure: t("editor.failed") });
 
   const cropIndex = content.photos.findIndex(
@@ -119,11 +116,7 @@ function Editor({ stored, isPro }: { stored: Entry; isPro: boolean }) {
           }}
         />
       )}
-      {!isPro && !resetAccepted && needsPro(stored) && (
-        <Dialog title={t("editor.resetTitle")} body={t("editor.resetBody")} onClose={goBack}>
-          <PillButton label={t("editor.resetConfirm")} onPress={() => acceptReset(true)} />
-        </Dialog>
-      )}
+      <ResetWarning entry={stored} />
       <LeaveGuard unsaved={draft.unsaved} saving={save.busy} saved={save.done} onSaved={goBack} />
     </Screen>
   );

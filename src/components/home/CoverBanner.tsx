@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Copy } from "@/components/ui/Copy";
 import { Panel } from "@/components/ui/layout";
@@ -22,32 +22,31 @@ export function CoverBanner({ title, imageUri, onImageError }: Props) {
         style={StyleSheet.absoluteFill}
       />
       {imageUri && (
-        <>
-          <Image
-            source={{ uri: imageUri }}
-            accessibilityLabel=""
-            cachePolicy="memory"
-            onError={onImageError}
-            style={StyleSheet.absoluteFill}
-          />
-          <LinearGradient colors={palette.coverShade} style={StyleSheet.absoluteFill} />
-        </>
+        <Image
+          source={{ uri: imageUri }}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          onError={onImageError}
+          style={StyleSheet.absoluteFill}
+        />
       )}
-      <Copy as="eyebrow" tone={imageUri ? "text" : "quiet"}>
-        {count > 0 ? t("home.outings", { count }) : t("common.appName")}
-      </Copy>
-      <Copy as="banner" maxFontSizeMultiplier={1.4}>
-        {title.trim() || t("home.defaultTitle")}
-      </Copy>
+      {/* The shade grows with the title, so that its words are legible over any photo. */}
+      {imageUri && <LinearGradient colors={palette.coverShade} style={styles.fade} />}
+      <View style={[styles.words, imageUri !== null && styles.shaded]}>
+        <Copy as="eyebrow" tone={imageUri ? "text" : "quiet"}>
+          {count > 0 ? t("home.outings", { count }) : t("common.appName")}
+        </Copy>
+        <Copy as="banner" maxFontSizeMultiplier={1.4}>
+          {title.trim() || t("home.defaultTitle")}
+        </Copy>
+      </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    minHeight: 150,
-    justifyContent: "flex-end",
-    padding: space.edge,
-    paddingBottom: space.item,
-  },
+  banner: { minHeight: 150, justifyContent: "flex-end" },
+  fade: { height: 56 },
+  words: { paddingHorizontal: space.edge, paddingVertical: space.item },
+  shaded: { paddingTop: 0, backgroundColor: palette.coverShade[1] },
 });

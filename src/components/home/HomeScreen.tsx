@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,6 +11,7 @@ import { RunningOuting } from "@/components/recording/RunningOuting";
 import { useTabBarHeight } from "@/components/shell/TabsLayout";
 import { grow, Row } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/motion/Tappable";
+import { Notice } from "@/components/ui/Notice";
 import { PillButton } from "@/components/ui/PillButton";
 import { Screen, ScreenBody } from "@/components/ui/Screen";
 import { Awaiting, StatusMessage } from "@/components/ui/StatusView";
@@ -37,12 +39,21 @@ function WaysIn() {
   const { t } = useTranslation();
   const recorder = useRecorder();
   const idle = useRecording(({ phase }) => phase === "idle");
+  const startFailed = useRecording(({ problem }) => problem === "noFix");
   const start = () => {
     void recorder.start();
     router.navigate("/record");
   };
   return (
     <>
+      {idle && startFailed && (
+        <Notice
+          warns
+          message={t("recording.noFixTitle")}
+          action={{ label: t("common.retry"), onPress: start }}
+          style={styles.wide}
+        />
+      )}
       {idle ? (
         <PillButton label={t("home.start")} onPress={start} style={grow} />
       ) : (
@@ -61,17 +72,20 @@ function WaysIn() {
 export function HomeScreen() {
   const { t } = useTranslation();
   const tabBar = useTabBarHeight();
+  // Or Start would show for a moment in place of an interrupted walk.
+  const walk = useQuery({ queryKey: ["walk"], queryFn: useRecorder().whenSettled });
+  const idle = useRecording(({ phase }) => phase === "idle");
   const outings = useOutingPages();
   const shelves = useMemo(() => shelve(outings.data?.pages.flat() ?? []), [outings.data]);
 
   return (
     <Screen>
-      {!outings.data ? (
+      {!outings.data || walk.isPending ? (
         <Awaiting query={outings} />
       ) : shelves.length === 0 ? (
         <ScreenBody covered={tabBar}>
           <Cover />
-          <StatusMessage title={t("home.emptyTitle")} body={t("home.emptyBody")}>
+          <StatusMessage title={t("home.emptyTitle")} body={idle ? t("home.emptyBody") : undefined}>
             <WaysIn />
           </StatusMessage>
         </ScreenBody>
@@ -102,5 +116,6 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
+  wide: { width: "100%" },
   header: { gap: space.item, paddingHorizontal: space.edge, paddingTop: space.snug },
 });

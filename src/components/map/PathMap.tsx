@@ -46,9 +46,16 @@ function SizedMap({
   const { maps } = useApp();
   const online = useOnline();
   const mode = usePreferences(({ mapMode }) => mapMode);
-  const positions = props.around ?? [...stops.flatMap(({ pin }) => pin?.position ?? []), ...route];
-  const focus = stops.find(({ photo }) => photo.id === selectedId)?.pin?.position;
-  const { frame, view, onUserMove, showWhole } = useMapView({ size, positions, focus, live });
+  const spots = stops.flatMap(({ pin }) => pin?.position ?? []);
+  const positions = props.around ?? [...spots, ...route];
+  const chosen = stops.find(({ photo }) => photo.id === selectedId)?.pin;
+  const { frame, view, onUserMove, showWhole } = useMapView({
+    size,
+    positions,
+    pins: spots,
+    focus: chosen?.position,
+    live,
+  });
 
   const path = route.length > 0 ? [] : pathOf(stops.map(({ photo }) => photo));
   const line = route.length > 0 ? route : path;
@@ -63,7 +70,7 @@ function SizedMap({
   const pins = groupPins(stops, view).map(({ number, position, photoIds }): MapMarker => {
     const holds = (id: string | null | undefined) => !!id && photoIds.includes(id);
     const look = {
-      number,
+      number: chosen && holds(selectedId) ? chosen.number : number,
       count: photoIds.length,
       starts: path.length > 1 && holds(path[0]?.photoId),
       ends: path.length > 1 && holds(path.at(-1)?.photoId),

@@ -24,7 +24,8 @@ export function zoomed(frame: MapFrame, factor: number, focus: Point): MapFrame 
 /** Pan, pinch, and a pin that a drag or a tap moves. */
 export function useMapGestures({ frame, pin, onUserMove }: LiveMapProps) {
   const [moved, setMoved] = useState({ from: frame, to: frame });
-  const [holdsPin, setHoldsPin] = useState(false);
+  // From the finger to the tip of the pin that it holds.
+  const [grip, setGrip] = useState<Point | null>(null);
   const view = moved.from === frame ? moved.to : frame;
   const move = (step: (current: MapFrame) => MapFrame) =>
     setMoved((last) => ({ from: frame, to: step(last.from === frame ? last.to : frame) }));
@@ -33,11 +34,12 @@ export function useMapGestures({ frame, pin, onUserMove }: LiveMapProps) {
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(4)
-    .onBegin(({ x, y }) =>
-      setHoldsPin(!!pinPoint && Math.hypot(x - pinPoint.x, y - pinPoint.y) < TOUCH),
-    )
+    .onBegin(({ x, y }) => {
+      const reach = pinPoint && { x: pinPoint.x - x, y: pinPoint.y - y };
+      setGrip(reach && Math.hypot(reach.x, reach.y) < TOUCH ? reach : null);
+    })
     .onChange((event) => {
-      if (holdsPin) pin?.onMove(unproject(view, event));
+      if (grip) pin?.onMove(unproject(view, { x: event.x + grip.x, y: event.y + grip.y }));
       else move((current) => panned(current, event.changeX, event.changeY));
     })
     .onEnd(() => onUserMove?.(view));

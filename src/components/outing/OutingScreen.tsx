@@ -69,6 +69,9 @@ function Outing({ entry }: { entry: Entry }) {
             style={grow}
           />
         </Row>
+        {entry.photos.length > 0 && !card.mainPhotoId && (
+          <Notice message={t("outing.noneOnCard")} />
+        )}
         <RouteAndPhotos entry={entry} />
         <Section title={t("outing.numbers")}>
           <StatsPanel entry={entry} />

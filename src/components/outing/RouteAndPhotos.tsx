@@ -14,6 +14,8 @@ import { Copy } from "@/components/ui/Copy";
 import { Section } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/motion/Tappable";
 import { TextButton } from "@/components/ui/TextButton";
+import { useFormat } from "@/hooks/useFormat";
+import { momentOf } from "@/outing/model";
 import { timelineOf, type Stop } from "@/outing/timeline";
 import { space } from "@/theme/tokens";
 
@@ -23,6 +25,10 @@ export function RouteAndPhotos({ entry: { outing, photos } }: { entry: Entry }) 
   const { nameOf, timeOf } = useStopWords();
   const animated = !useReducedMotion();
   const stops = useMemo(() => timelineOf(photos), [photos]);
+  const format = useFormat();
+  const severalDays = stops.some(
+    ({ startsDay, photo }, index) => index > 0 && startsDay && momentOf(photo),
+  );
   const strip = useRef<FlashListRef<Stop>>(null);
   const [selectedId, select] = useState<string | null>(null);
 
@@ -58,6 +64,7 @@ export function RouteAndPhotos({ entry: { outing, photos } }: { entry: Entry }) 
           keyExtractor={({ photo }) => photo.id}
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item: stop }) => {
+            const day = severalDays && momentOf(stop.photo);
             const selected = stop.photo.id === selectedId;
             return (
               <Tappable
@@ -71,7 +78,8 @@ export function RouteAndPhotos({ entry: { outing, photos } }: { entry: Entry }) 
                 <Copy as="small" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
                   {nameOf(stop)}
                 </Copy>
-                <Copy as="figure" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                <Copy as="figure" tone="quiet" maxFontSizeMultiplier={1.3}>
+                  {day && `${format.date(day, "shortDate")}\n`}
                   {timeOf(stop)}
                 </Copy>
               </Tappable>

@@ -1,11 +1,14 @@
+import { useQuery } from "@tanstack/react-query";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useEntryTitle } from "./useEntryTitle";
 import { WithEntry } from "./WithEntry";
+import { isBehind } from "@/card/content";
 import { CARD_SIZE, type Entry } from "@/card/model";
 import { SavedCard, useCardImage } from "@/components/card/SavedCard";
+import { Notice } from "@/components/ui/Notice";
 import { PillButton } from "@/components/ui/PillButton";
 import { Screen, ScreenFoot } from "@/components/ui/Screen";
 import { showToast } from "@/components/ui/toast";
@@ -13,13 +16,23 @@ import { TopBar } from "@/components/ui/TopBar";
 import { useApp } from "@/context/AppContext";
 import { useAction } from "@/hooks/useAction";
 import { useSize } from "@/hooks/useSize";
+import { positionOf } from "@/outing/geo";
 import { aspectOf } from "@/outing/model";
 import type { ShareAnchor } from "@/services/contracts/sharing";
+import { completeOuting } from "@/services/outings";
 import { space } from "@/theme/tokens";
 
 function Share({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
-  const { sharing, system } = useApp();
+  const app = useApp();
+  const { sharing, system } = app;
+  const { id } = entry.outing;
+  const naming = useQuery({
+    queryKey: ["naming", id],
+    queryFn: () => completeOuting(app, id).then(() => null),
+    gcTime: 0,
+  });
+  const unnamed = entry.photos.some((photo) => positionOf(photo) && photo.city === null);
   const title = useEntryTitle(entry);
   const image = useCardImage(entry.card);
   const { uri } = image;
@@ -63,6 +76,7 @@ function Share({ entry }: { entry: Entry }) {
         )}
       </View>
       <ScreenFoot>
+        {naming.isPending && (unnamed || isBehind(entry)) && <Notice message={t("share.naming")} />}
         <View ref={button} collapsable={false} onTouchStart={measureButton}>
           <PillButton
             label={t("outing.share")}

@@ -3,8 +3,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { idsOf } from "@/card/arrangement";
 import type { Entry } from "@/card/model";
 import { WithEntry } from "@/components/outing/WithEntry";
+import { ResetWarning } from "@/components/pro/ResetWarning";
 import { stackOptions } from "@/components/shell/stackOptions";
 import { LeaveGuard } from "@/components/ui/LeaveGuard";
 import { useApp } from "@/context/AppContext";
@@ -22,7 +24,11 @@ function Flow({ target, entry }: Props) {
   const [selection] = useState(() =>
     createSelection((picked) => readPhotos(app, picked), entry?.photos ?? []),
   );
-  const corrected = useStore(selection.store, (state) => state.corrected);
+  const unsaved = useStore(
+    selection.store,
+    ({ corrected, photos }) =>
+      corrected || (!!entry && idsOf(photos).join() !== idsOf(entry.photos).join()),
+  );
   const finish = useAction(
     () => {
       const { photos } = selection.store.getState();
@@ -42,8 +48,9 @@ function Flow({ target, entry }: Props) {
       }}
     >
       <Stack screenOptions={stackOptions} />
+      {entry && <ResetWarning entry={entry} />}
       <LeaveGuard
-        unsaved={corrected}
+        unsaved={unsaved}
         saving={finish.busy}
         saved={finish.done}
         onSaved={() => router.dismissTo(`/outing/${finish.result}`)}

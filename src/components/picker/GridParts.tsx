@@ -13,22 +13,19 @@ import { showToast } from "@/components/ui/toast";
 import { useApp } from "@/context/AppContext";
 import { usePhotoFlow, useSelected } from "@/context/PhotoFlowContext";
 import { useFormat } from "@/hooks/useFormat";
-import { useLocalMoment } from "@/hooks/useLibrary";
 import { dotted } from "@/i18n/format";
-import { realTime } from "@/outing/captureTime";
-import { MAX_OUTING_PHOTOS, type LibraryPhoto } from "@/outing/model";
+import { MAX_OUTING_PHOTOS } from "@/outing/model";
+import type { DatedPhoto } from "@/services/libraryPages";
 import { onPhone } from "@/services/systemClock";
 import { space } from "@/theme/tokens";
 
-const Tile = memo(function Tile({ photo }: { photo: LibraryPhoto }) {
+const Tile = memo(function Tile({ photo }: { photo: DatedPhoto }) {
   const { t } = useTranslation();
-  const { clock } = useApp();
   const format = useFormat();
   const { selection } = usePhotoFlow();
   const number = useSelected(
     ({ picked }) => picked.findIndex(({ assetId }) => assetId === photo.assetId) + 1,
   );
-  const at = realTime(photo.libraryTime);
 
   function toggle() {
     if (number > 0) selection.remove([photo]);
@@ -42,7 +39,7 @@ const Tile = memo(function Tile({ photo }: { photo: LibraryPhoto }) {
       testID={`photo-${photo.fileName}`}
       role="checkbox"
       aria-checked={number > 0}
-      aria-label={dotted(at !== null && format.time(onPhone(clock, at)), photo.fileName)}
+      aria-label={dotted(photo.moment && format.time(photo.moment), photo.fileName)}
       onPress={toggle}
     >
       <PhotoThumb photo={photo} style={styles.square}>
@@ -52,7 +49,7 @@ const Tile = memo(function Tile({ photo }: { photo: LibraryPhoto }) {
   );
 });
 
-export function TileRow({ photos }: { photos: LibraryPhoto[] }) {
+export function TileRow({ photos }: { photos: DatedPhoto[] }) {
   return (
     <Row gap="hair" style={styles.row}>
       {Array.from({ length: GRID_COLUMNS }, (_, column) => (
@@ -76,13 +73,12 @@ export function GroupHeader({ group, onSelect }: HeaderProps) {
     return chosen === photos.length || (chosen > 0 && ids.size === MAX_OUTING_PHOTOS);
   });
   const isDay = typeof heading === "object";
-  const local = useLocalMoment(isDay ? photos[Math.floor(photos.length / 2)] : undefined);
   return (
     <Row style={styles.header}>
       <Fill>
         <Copy as="strong" role="heading">
           {isDay
-            ? format.day(local ?? heading, onPhone(clock))
+            ? format.day(heading, onPhone(clock))
             : t(heading === "walk" ? "picker.duringWalk" : "photo.noDate")}
         </Copy>
       </Fill>

@@ -6,11 +6,10 @@ import { GroupHeader, TileRow } from "./GridParts";
 import { gridRows, groupByDay, type PhotoGroup } from "./gridRows";
 import { Awaiting, StatusView } from "@/components/ui/StatusView";
 import { showToast } from "@/components/ui/toast";
-import { useApp } from "@/context/AppContext";
 import { usePhotoFlow } from "@/context/PhotoFlowContext";
 import { useLibraryPages, useWalkPhotos } from "@/hooks/useLibrary";
-import { MAX_OUTING_PHOTOS, type LibraryPhoto } from "@/outing/model";
-import { onPhone } from "@/services/systemClock";
+import { MAX_OUTING_PHOTOS } from "@/outing/model";
+import type { DatedPhoto } from "@/services/libraryPages";
 
 type Props = {
   /** The latest time to show; undefined for the whole library. */
@@ -19,14 +18,13 @@ type Props = {
 
 export function LibraryGrid({ to }: Props) {
   const { t } = useTranslation();
-  const { clock } = useApp();
   const { outing, selection } = usePhotoFlow();
   const walk = useWalkPhotos(to === undefined ? outing : null);
   const library = useLibraryPages(to);
   const groupsIn = useCallback(
-    (data?: { pages: LibraryPhoto[][] }) =>
-      groupByDay(walk.data ?? [], data?.pages.flat() ?? [], (at) => onPhone(clock, at)),
-    [walk.data, clock],
+    (data?: { pages: { photos: DatedPhoto[] }[] }) =>
+      groupByDay(walk.data ?? [], data?.pages.flatMap(({ photos }) => photos) ?? []),
+    [walk.data],
   );
   const groups = useMemo(() => groupsIn(library.data), [groupsIn, library.data]);
   const rows = useMemo(() => gridRows(groups), [groups]);

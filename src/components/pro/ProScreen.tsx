@@ -17,6 +17,7 @@ import { Trail } from "@/components/ui/Trail";
 import { useApp } from "@/context/AppContext";
 import { useIsPro } from "@/hooks/useDiary";
 import { useGoBack } from "@/hooks/useGoBack";
+import { useOnline } from "@/hooks/useOnline";
 import { useStoreAction } from "@/hooks/useStoreAction";
 import { proOf } from "@/services/pro";
 import { space } from "@/theme/tokens";
@@ -25,13 +26,19 @@ const UNLOCKS = ["photos", "styles", "materials", "looks", "layouts", "cells"] a
 
 function Offer() {
   const { t } = useTranslation();
-  const product = useQuery({ queryKey: ["product"], queryFn: proOf(useApp()).product, gcTime: 0 });
+  const product = useQuery({
+    queryKey: ["product", useOnline()],
+    queryFn: proOf(useApp()).product,
+    gcTime: 0,
+  });
   const buy = useStoreAction("buy");
   const restore = useStoreAction("restore");
   const retry = { label: t("common.retry"), onPress: () => void product.refetch() };
   return (
     <>
-      {product.isError ? (
+      {buy.result === "pending" ? (
+        <Notice message={t("pro.pending")} />
+      ) : product.isError ? (
         <Notice warns message={t("pro.noPrice")} action={retry} />
       ) : (
         <View style={styles.centred}>

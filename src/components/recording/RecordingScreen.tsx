@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -31,26 +30,30 @@ export function RecordingScreen() {
   const phase = useRecording((state) => state.phase);
   const problem = useRecording((state) => state.problem);
 
-  // A link can lead here with nothing to show, which is known once the diary has been read.
-  const leave = useEffectEvent(goBack);
-  useEffect(() => {
-    void recorder
-      .whenSettled()
-      .then((state) => state.phase === "idle" && !state.problem && leave());
-  }, [recorder]);
-
   const remedy =
     problem === "noFix"
       ? { label: t("common.retry"), onPress: phase === "idle" ? recorder.start : recorder.resume }
       : { label: t("common.openSettings"), onPress: () => void system.openSettings() };
 
   if (phase === "idle") {
+    const cause = problem ?? "ready";
+    const leaving = [exits.end, exits.discard].some(({ busy, done }) => busy || done);
+    const cancel = () => {
+      goBack();
+      recorder.dismissProblem();
+    };
     return (
       <Screen>
-        {problem && (
-          <StatusView title={t(`recording.${problem}Title`)} body={t(`recording.${problem}Body`)}>
-            <PillButton {...remedy} />
-            <PillButton kind="outline" label={t("common.cancel")} onPress={goBack} />
+        {!leaving && (
+          <StatusView title={t(`recording.${cause}Title`)} body={t(`recording.${cause}Body`)}>
+            <PillButton
+              {...(problem ? remedy : { label: t("home.start"), onPress: recorder.start })}
+            />
+            <PillButton
+              kind="outline"
+              label={t("common.cancel")}
+              onPress={problem === "noFix" ? cancel : goBack}
+            />
           </StatusView>
         )}
       </Screen>
@@ -71,7 +74,10 @@ export function RecordingScreen() {
   }
   return (
     <Screen>
-      <TopBar title={t("recording.title")} leaveLabel={t("common.back")} />
+      <TopBar
+        title={t(phase === "interrupted" ? "recording.interrupted" : "recording.title")}
+        leaveLabel={t("common.back")}
+      />
       <LiveRoute />
       <ScreenFoot>
         {problem ? (

@@ -18,15 +18,20 @@ const openRecording = () => router.navigate("/record");
 export function RunningOuting() {
   const { t } = useTranslation();
   const exits = useEndWalk();
-  const interrupted = useRecording(({ phase }) => phase === "interrupted");
+  const phase = useRecording((state) => state.phase);
+  const problem = useRecording((state) => state.problem);
+  const interrupted = phase === "interrupted";
+  const trouble = interrupted ? phase : problem;
   return (
     <Panel style={styles.panel}>
       <Tappable onPress={openRecording}>
         <Row style={styles.summary}>
-          {interrupted ? <Icon name="warning" tone="accent" /> : <View style={styles.lamp} />}
+          {trouble ? <Icon name="warning" tone="accent" /> : <View style={styles.lamp} />}
           <Fill>
             <Copy as="strong">
-              {t(interrupted ? "recording.interruptedTitle" : "recording.running")}
+              {trouble
+                ? t(`recording.${trouble}Title`)
+                : t(phase === "starting" ? "recording.finding" : "recording.running")}
             </Copy>
             <WalkSummary />
           </Fill>

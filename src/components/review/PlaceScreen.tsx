@@ -48,7 +48,7 @@ function PinChooser({ photo, guess, remaining, onNext }: Props) {
   ];
 
   function save() {
-    const unmoved = position === guess && positionOf(photo);
+    const unmoved = position?.lat === photo.lat && position.lon === photo.lon;
     if (position && !unmoved) selection.correct([photo], (latest) => placedAt(latest, position));
     onNext();
   }
@@ -97,7 +97,11 @@ function GuessedPin(props: Omit<Props, "guess">) {
     const { photos } = selection.store.getState();
     const track = await readPointsAround(sql, target, photo.captureAt ?? 0);
     const lastOuting = await readLastPosition(sql);
-    return positionOf(photo) ?? guessPosition(photo, { photos, track, lastOuting });
+    // A pin far from the others is probably wrong, so it starts at the guess too.
+    const isFar = timelineOf(photos).some((stop) => stop.isFar && stop.photo.id === photo.id);
+    return (
+      (isFar ? null : positionOf(photo)) ?? guessPosition(photo, { photos, track, lastOuting })
+    );
   });
   return guess.data === undefined ? (
     <Awaiting query={guess} />

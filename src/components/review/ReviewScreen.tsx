@@ -14,11 +14,12 @@ import { Notice } from "@/components/ui/Notice";
 import { PillButton } from "@/components/ui/PillButton";
 import { Screen, ScreenFoot } from "@/components/ui/Screen";
 import { StatusView } from "@/components/ui/StatusView";
+import { hideToast } from "@/components/ui/toast";
 import { TopBar } from "@/components/ui/TopBar";
 import { useApp } from "@/context/AppContext";
 import { usePhotoFlow, useSelected } from "@/context/PhotoFlowContext";
 import { useFormat } from "@/hooks/useFormat";
-import { usePositionsHidden } from "@/hooks/useLibrary";
+import { useWithheld } from "@/hooks/useLibrary";
 import { dotted } from "@/i18n/format";
 import { momentOf } from "@/outing/model";
 import { pathLengthOf, spanOf } from "@/outing/stats";
@@ -32,7 +33,8 @@ function Cautions() {
   const { system } = useApp();
   const { picked, photos } = useSelected((state) => state);
   const { selection } = usePhotoFlow();
-  const hidden = usePositionsHidden();
+  const withheld = useWithheld();
+  const hidden = withheld === "positions";
   const wasHidden = useRef(false);
   useEffect(() => {
     if (wasHidden.current && !hidden) void selection.findPositions();
@@ -49,10 +51,10 @@ function Cautions() {
   };
   return (
     <>
-      {hidden && (
+      {withheld && (
         <Notice
           warns
-          message={t("review.positionsHidden")}
+          message={t(hidden ? "review.positionsHidden" : "picker.refusedTitle")}
           action={openSettings}
           style={styles.above}
         />
@@ -72,9 +74,10 @@ function Summary() {
   const { t } = useTranslation();
   const format = useFormat();
   const photos = useSelected((state) => state.photos);
-  const figures = [pathLengthOf(photos), spanOf(photos)].map(
-    (value) => value && format.stat(value),
-  );
+  // A recorded walk has its own distance and time.
+  const ofPath =
+    usePhotoFlow().outing?.kind === "recorded" ? [] : [pathLengthOf(photos), spanOf(photos)];
+  const figures = ofPath.map((value) => value && format.stat(value));
   return (
     <Copy as="control" testID="path-summary" maxFontSizeMultiplier={1.4} style={styles.summary}>
       {dotted(t("review.photos", { count: photos.length }), ...figures)}
@@ -109,6 +112,8 @@ export function ReviewScreen() {
   const [menuId, setMenuId] = useState<string | null>(null);
   const animated = !useReducedMotion();
   useSelectionNames();
+  // An Undo must not outlive the selection that it would change.
+  useEffect(() => hideToast, []);
 
   const menuStop = stops.find(({ photo }) => photo.id === menuId);
   const place = useCallback(

@@ -1,5 +1,5 @@
 import { milliseconds } from "date-fns/milliseconds";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -20,6 +20,7 @@ import { space } from "@/theme/tokens";
 
 type Props = { photo: OutingPhoto; onDone: () => void };
 
+const THUMB = 60;
 const DIRECTIONS = ["earlier", "later"] as const;
 
 export function ShiftForm({ photo: first, onDone }: Props) {
@@ -27,6 +28,7 @@ export function ShiftForm({ photo: first, onDone }: Props) {
   const format = useFormat();
   const { selection } = usePhotoFlow();
   const dated = useSelected(({ photos }) => photos).filter(momentOf);
+  const strip = useRef<ScrollView>(null);
   const [ids, setIds] = useState([first.id]);
   const [direction, setDirection] = useState<(typeof DIRECTIONS)[number]>("later");
   const [fields, setFields] = useState({ days: "", hours: "", minutes: "" });
@@ -36,6 +38,11 @@ export function ShiftForm({ photo: first, onDone }: Props) {
   const ms = valid ? size * (direction === "later" ? 1 : -1) : 0;
   const chosen = dated.filter(({ id }) => ids.includes(id));
   const all = chosen.length === dated.length;
+
+  function showFirst() {
+    const before = dated.findIndex(({ id }) => id === first.id) - 1;
+    strip.current?.scrollTo({ x: Math.max(before, 0) * (THUMB + space.snug), animated: false });
+  }
 
   function apply() {
     selection.correct(chosen, (photo) => shiftedBy(photo, ms));
@@ -54,7 +61,9 @@ export function ShiftForm({ photo: first, onDone }: Props) {
         }
       >
         <ScrollView
+          ref={strip}
           horizontal
+          onLayout={showFirst}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.strip}
         >
@@ -102,4 +111,4 @@ export function ShiftForm({ photo: first, onDone }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ strip: { gap: space.snug }, thumb: { width: 60 } });
+const styles = StyleSheet.create({ strip: { gap: space.snug }, thumb: { width: THUMB } });

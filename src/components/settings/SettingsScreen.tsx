@@ -1,5 +1,5 @@
-import { router } from "expo-router";
-import { useState } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTabBarHeight } from "@/components/shell/TabsLayout";
@@ -25,6 +25,9 @@ function DataSection() {
   const clear = useAction(() => clearAllData(app), {
     onDone: () => showToast(t("settings.cleared")),
   });
+  // Its Retry asks no question, so it must not wait here while the diary moves on.
+  const { forget } = clear;
+  useFocusEffect(useCallback(() => forget, [forget]));
   const confirm = () => {
     setAsking(false);
     clear.run();

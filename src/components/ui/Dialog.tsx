@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Copy } from "./Copy";
 import { Arrive } from "./motion/Arrive";
+import { singleTap } from "./motion/singleTap";
 import { PillButton } from "./PillButton";
 import { corner, palette, space } from "@/theme/tokens";
 
@@ -30,7 +31,12 @@ export function Dialog({ title, body, closeLabel, onClose, children }: Props) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={singleTap(onClose)}
+          style={StyleSheet.absoluteFill}
+        />
         <Arrive style={[styles.sheet, margins]}>
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -10,6 +10,7 @@ type Props = {
   label: string;
   onPress: () => void;
   tone?: Tone;
+  /** A round key that can be tapped repeatedly. */
   raised?: boolean;
   disabled?: boolean;
 };
@@ -19,6 +20,7 @@ export function IconButton({ icon, label, onPress, tone, raised, disabled }: Pro
     <Tappable
       aria-label={label}
       disabled={disabled}
+      repeats={raised}
       onPress={onPress}
       style={[styles.button, raised && styles.raised]}
     >

@@ -31,7 +31,13 @@ export function Segments<Id extends string>({
           onPress={() => onChange(id)}
           style={styles.target}
         >
-          <View style={[styles.segment, id === value && styles.chosen]}>
+          <View
+            style={[
+              styles.segment,
+              options.length > 3 && styles.tight,
+              id === value && styles.chosen,
+            ]}
+          >
             <Copy
               as="control"
               tone={id === value ? "onAccent" : "quiet"}
@@ -58,5 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
     overflow: "hidden",
   },
+  tight: { paddingHorizontal: 5 },
   chosen: { backgroundColor: palette.text },
 });

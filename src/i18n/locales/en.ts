@@ -187,6 +187,7 @@ export const en = {
     goneBody: "It may have been deleted.",
     damagedTitle: "Couldn't read this outing",
     damagedBody: "Its record is damaged. The rest of your diary is fine.",
+    noneOnCard: "No photo is on this card. Edit the card to add one.",
   },
   stats: {
     timeOfDay: "Time of day",
@@ -229,6 +230,7 @@ export const en = {
     refused: "Amblet isn't allowed to add to your photos.",
     failed: "Couldn't share the card.",
     saveFailed: "Couldn't save the card to Photos.",
+    naming: "Place names are still coming in, so this card may change.",
   },
   editor: {
     preview: "Card preview",
@@ -332,6 +334,9 @@ export const en = {
     offBody: "Turn on Location Services in Settings to record a route.",
     noFixTitle: "Couldn't start recording",
     noFixBody: "Your phone didn't find its position. Move into the open and try again.",
+    readyTitle: "Ready when you are",
+    readyBody: "Your location is used only between Start and End.",
+    interrupted: "Interrupted",
   },
   pro: {
     name: "Amblet Pro",

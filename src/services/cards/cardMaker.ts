@@ -4,7 +4,7 @@ import { renderCard } from "./renderCard";
 import type { App } from "../app";
 import { imageShelfOf } from "../imageShelf";
 import { whereIs } from "../photoReader";
-import { contentOf, drawnKeyOf } from "@/card/content";
+import { contentOf, drawnKeyOf, isBehind } from "@/card/content";
 import { tidied, withCard, withDraft, withOuting } from "@/card/edits";
 import type { Card, Entry } from "@/card/model";
 import { needsPro } from "@/card/plan";
@@ -44,9 +44,8 @@ export const cardMakerOf = oncePer((app: App) => {
 
   async function mayRedrawUnasked(entry: Entry) {
     const content = contentOf(entry);
-    const { imagePath, drawnKey } = entry.card;
-    if (drawnKey === drawnKeyOf(content) && imagePath && (await files.uriOf(imagePath)))
-      return false;
+    const { imagePath } = entry.card;
+    if (!isBehind(entry) && imagePath && (await files.uriOf(imagePath))) return false;
     if (needsPro(entry) && !(await db.read(readIsPro))) return false;
     const places = await Promise.all(content.photos.map((photo) => whereIs(app, photo)));
     return places.every((place) => place === "here");

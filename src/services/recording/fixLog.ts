@@ -10,7 +10,8 @@ import { createSignal } from "@/utils/signal";
 const WORST_ACCURACY_M = 50;
 
 function usablePoint(fix: Fix): TrackPoint[] {
-  const altitudeM = Number.isFinite(fix.altitudeM) ? fix.altitudeM : null;
+  // Receivers with no altitude report exactly 0.
+  const altitudeM = Number.isFinite(fix.altitudeM) && fix.altitudeM !== 0 ? fix.altitudeM : null;
   const { data: point } = trackPointSchema.safeParse({ ...fix, t: Math.round(fix.t), altitudeM });
   const accurate = point && point.accuracyM > 0 && point.accuracyM <= WORST_ACCURACY_M;
   return accurate && positionOf(point) ? [point] : [];

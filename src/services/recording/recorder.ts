@@ -99,9 +99,10 @@ export const recorderOf = oncePer((app: App) => {
   const recheckAccess = () =>
     quietly(
       queue(async () => {
-        if (getState().phase !== "recording") return;
+        const { phase, problem } = getState();
+        if (phase !== "recording" && (!problem || problem === "noFix")) return;
         const access = await location.currentAccess();
-        if (access === "granted" && getState().problem) await turnOn();
+        if (phase === "recording" && access === "granted" && problem) await turnOn();
         setState({ problem: access === "granted" ? null : access });
       }),
     );
@@ -125,6 +126,7 @@ export const recorderOf = oncePer((app: App) => {
   return {
     store,
     recheckAccess,
+    dismissProblem: () => setState({ problem: null }),
     /** The state once every step asked for so far has run. */
     whenSettled: () => queue(getState),
     async start() {

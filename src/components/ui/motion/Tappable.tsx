@@ -7,34 +7,38 @@ import Animated, {
   withSpring,
 } from "react-native-reanimated";
 
+import { singleTap } from "./singleTap";
 import { springs } from "./springs";
 import { quietly } from "@/utils/quietly";
 
 type Props = Omit<PressableProps, "style" | "onPress" | "onPressIn" | "onPressOut"> & {
   onPress: () => void;
+  /** Meant to be tapped again and again, as a stepper is. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 
 /** Everything that can be tapped: it dims and shrinks under the thumb, with a light haptic. */
-export function Tappable({ style, onPress, ...rest }: Props) {
+export function Tappable({ style, onPress, repeats, ...rest }: Props) {
   const depth = useSharedValue(0);
   const shrink = useReducedMotion() ? 0 : 0.035;
   const pressed = useAnimatedStyle(() => ({
     opacity: 1 - depth.get() * 0.2,
     transform: [{ scale: 1 - depth.get() * shrink }],
   }));
+  const press = () => {
+    void quietly(impactAsync(ImpactFeedbackStyle.Light));
+    onPress();
+  };
   return (
     <SpringPressable
       role="button"
       {...rest}
       onPressIn={() => depth.set(withSpring(1, springs.touch))}
       onPressOut={() => depth.set(withSpring(0, springs.touch))}
-      onPress={() => {
-        void quietly(impactAsync(ImpactFeedbackStyle.Light));
-        onPress();
-      }}
+      onPress={repeats ? press : singleTap(press)}
       style={[style, pressed]}
     />
   );
