@@ -40,6 +40,7 @@ export function drive(page: Page) {
   async function finish(button: "Continue" | "Save") {
     await tap(button);
     await expect(control("Share")).toBeEnabled(PATIENCE);
+    await page.waitForURL(/outing\/[\w-]+$/);
   }
 
   return {

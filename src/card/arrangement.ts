@@ -52,11 +52,11 @@ export function withPhotoToggled(entry: Entry, photo: OutingPhoto): Entry {
   return withCardPhotos(entry, others.length < held.length ? others : [...held, photo]);
 }
 
-export const withPhotoReplaced = (entry: Entry, oldId: string, photo: OutingPhoto) =>
-  withCardPhotos(
-    entry,
-    cardPhotosOf(entry).map((held) => (held.id === oldId ? photo : held)),
-  );
+/** The new photo takes the old one's place, as the main photo too. */
+export function withPhotoReplaced(entry: Entry, oldId: string, photo: OutingPhoto): Entry {
+  const swap = (id: string) => (id === oldId ? photo.id : id);
+  return arranged(entry, idsOf(cardPhotosOf(entry)).map(swap), swap(entry.card.mainPhotoId ?? ""));
+}
 
 /** In a hero layout, whichever photo ends up first becomes the main one. */
 export function withPhotoMoved(entry: Entry, photoId: string, toIndex: number): Entry {

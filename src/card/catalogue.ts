@@ -53,7 +53,7 @@ export const MATERIALS = {
 
 export const LOOKS = {
   natural: { wash: null, greyscale: false },
-  warm: { wash: "#FF8F2A30", greyscale: false },
+  warm: { wash: "#FFA01424", greyscale: false },
   cool: { wash: "#2F7DFF2B", greyscale: false },
   faded: { wash: "#E6DFD247", greyscale: false },
   mono: { wash: null, greyscale: true },

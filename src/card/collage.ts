@@ -8,7 +8,7 @@ import { sum } from "@/utils/numbers";
 const REMEMBERED = 16;
 const recent = new Map<string, Collage>();
 
-const SHARES_WITHOUT_MAP = [1, 0.87, 0.75, 0.65];
+const SHARES_WITHOUT_MAP = [1, 0.87, 0.75];
 /** Leaving the collage a tenth shorter is worth this many tenths of every photo. */
 const PRICE_OF_PAPER = 0.45;
 

@@ -1,7 +1,7 @@
 import { cardPhotosOf, idsOf, pickCardPhotos, withCardPhotos } from "./arrangement";
 import { isUncropped } from "./crop";
 import { MAX_TITLE_LENGTH, type Card, type Entry } from "./model";
-import { asFree, photoLimit } from "./plan";
+import { photoLimit, withinPlan } from "./plan";
 import {
   MAX_NOTE_LENGTH,
   MAX_PLACE_NAME_LENGTH,
@@ -9,7 +9,7 @@ import {
   type OutingPhoto,
 } from "@/outing/model";
 import { momentsOf } from "@/outing/stats";
-import { oneLine, textLength } from "@/utils/text";
+import { cutText, oneLine, textLength } from "@/utils/text";
 
 export const withCard = (entry: Entry, choices: Partial<Card>): Entry => ({
   ...entry,
@@ -29,7 +29,9 @@ export const withPhoto = (entry: Entry, photoId: string, fields: Partial<OutingP
 export const hasOverlongWords = ({ outing, card, photos }: Entry) =>
   textLength(outing.note) > MAX_NOTE_LENGTH ||
   textLength(card.title ?? "") > MAX_TITLE_LENGTH ||
-  photos.some(({ placeName }) => textLength(placeName ?? "") > MAX_PLACE_NAME_LENGTH);
+  photos.some(
+    ({ onCard, placeName }) => onCard && textLength(placeName ?? "") > MAX_PLACE_NAME_LENGTH,
+  );
 
 /** Lays what the editor can change over the stored entry, which may have gained names meanwhile. */
 export function withDraft(stored: Entry, draft: Entry): Entry {
@@ -37,7 +39,9 @@ export function withDraft(stored: Entry, draft: Entry): Entry {
   const photos = stored.photos.map((photo) => {
     const edited = draft.photos.find(({ id }) => id === photo.id);
     if (!edited) return { ...photo, onCard: false };
-    const { crop, onCard, sortIndex, placeNameEdited } = edited;
+    const { crop, onCard, sortIndex } = edited;
+    const placeNameEdited =
+      edited.placeNameEdited && (photo.placeNameEdited || edited.placeName !== photo.placeName);
     const placeName = placeNameEdited ? edited.placeName : photo.placeName;
     return { ...photo, crop, onCard, sortIndex, placeNameEdited, placeName };
   });
@@ -52,7 +56,11 @@ export function withDraft(stored: Entry, draft: Entry): Entry {
 export const tidied = ({ outing, card, photos }: Entry): Entry => ({
   outing: { ...outing, note: outing.note.trim() },
   card: { ...card, title: oneLine(card.title) },
-  photos: photos.map((photo) => ({ ...photo, placeName: oneLine(photo.placeName) })),
+  // A photo that has left the card has no field in which an overlong name could be shortened.
+  photos: photos.map((photo) => ({
+    ...photo,
+    placeName: oneLine(cutText(photo.placeName ?? "", MAX_PLACE_NAME_LENGTH)),
+  })),
 });
 
 function withDatesOfPhotos(entry: Entry): Entry {
@@ -77,7 +85,7 @@ type PhotoChange = {
  * one that the user has worked on keeps its photos, and only those that left are replaced.
  */
 export function withOutingPhotos(stored: Entry, { photos, isPro, isUsable }: PhotoChange): Entry {
-  const before = isPro ? stored : asFree(stored);
+  const before = withinPlan(stored, isPro);
   const held = cardPhotosOf(before);
   const pick = (from: readonly OutingPhoto[], count = photoLimit(isPro)) =>
     pickCardPhotos(from.filter(isUsable), count);

@@ -34,6 +34,8 @@ export function asFree(entry: Entry): Entry {
   return arranged({ ...entry, card }, idsOf(photos));
 }
 
+export const withinPlan = (entry: Entry, isPro: boolean) => (isPro ? entry : asFree(entry));
+
 const choicesOf = (entry: Entry) => JSON.stringify([entry.card, idsOf(cardPhotosOf(entry))]);
 
 export const needsPro = (entry: Entry) => choicesOf(entry) !== choicesOf(asFree(entry));

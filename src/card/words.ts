@@ -1,5 +1,5 @@
 import { MAX_NOTE_LENGTH } from "@/outing/model";
-import { clamp, sum } from "@/utils/numbers";
+import { sum } from "@/utils/numbers";
 import { cutText } from "@/utils/text";
 
 const MOST_LINE_BREAKS = 5;
@@ -22,10 +22,11 @@ const widthInEms = (text: string) =>
     }),
   );
 
-/** Shrinks to stay on one line, down to a size at which the longest title fits on two. */
+/** Shrinks to stay on one line. A title that would get too small that way takes two. */
 export function titleSize(title: string, width: number, largest: number): number {
   const oneLine = width / widthInEms(title);
-  return Math.floor(clamp(oneLine, Math.min(largest * 0.66, oneLine * 1.8), largest));
+  const size = oneLine >= largest * 0.55 ? oneLine : Math.min(largest * 0.75, oneLine * 1.8);
+  return Math.floor(Math.min(size, largest));
 }
 
 /** Long notes step down in size, but never below 24 px: then the collage gives way instead. */
@@ -41,9 +42,15 @@ export const cellSize = (value: string, width: number) =>
 export const PLACE_SIZE = 24;
 export const PLACE_GAP = 22;
 
-/** The widest that one place may be if all are to fit on two lines; longer names are shortened. */
+const PLACE_LINES = 3;
+
+/** The widest that one place may be if all are to fit on three lines; longer names are shortened. */
 export function placeWidth(labels: readonly string[], width: number): number {
-  const total = sum(labels.map((label) => widthInEms(label) * PLACE_SIZE + PLACE_GAP));
-  const perLine = total <= width * 1.3 ? 1 : Math.ceil(labels.length / 2);
-  return Math.floor((width + PLACE_GAP) / perLine - PLACE_GAP) - 1;
+  let [lines, used] = [1, 0];
+  for (const label of labels) {
+    const needed = Math.min(widthInEms(label) * PLACE_SIZE, width);
+    if (used + needed > width) [lines, used] = [lines + 1, 0];
+    used += needed + PLACE_GAP;
+  }
+  return lines <= PLACE_LINES ? width : Math.floor((width - PLACE_GAP) / 2) - 1;
 }

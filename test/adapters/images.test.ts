@@ -72,7 +72,7 @@ test("a library photo can be cut out and kept, with no bitmap left open", async 
   const size = { width: 3024, height: 4032 };
   const source = photoLibrary.uriOf(photos.add(size), "full");
   const cut = await cutOut(
-    files,
+    { files, capture },
     source,
     { ...size, crop: WHOLE_PHOTO },
     { width: 600, height: 400 },

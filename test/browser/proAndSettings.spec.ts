@@ -68,6 +68,7 @@ test("the cover keeps its image and title", async ({ app }) => {
   await app.control("Cover title", "textbox").fill("Slow miles");
   await app.tap("Save");
   await expect(app.text("No outings yet")).toBeVisible();
+  await app.page.waitForURL("/");
   await app.page.reload();
   await expect(app.control("Slow miles · Edit cover").locator("img")).toBeVisible();
 });

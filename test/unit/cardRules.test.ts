@@ -14,7 +14,7 @@ import { contentOf } from "@/card/content";
 import { cropLoss, cropPixels, dragCrop, fitCrop, zoomOf } from "@/card/crop";
 import { hasOverlongWords, withCard, withOuting, withOutingPhotos, withPhoto } from "@/card/edits";
 import { asFree, needsPro } from "@/card/plan";
-import { noteForCard, noteSize } from "@/card/words";
+import { noteForCard, noteSize, placeWidth } from "@/card/words";
 import { WHOLE_PHOTO } from "@/outing/model";
 import { placedAt, takenOffMap } from "@/outing/photoEdits";
 
@@ -106,6 +106,12 @@ describe("the plan", () => {
     const hero = withPhotoToggled(withCard(seven, { layout: "hero+2", mainPhotoId: p7.id }), p2);
     expect(onCard(hero)).toEqual(["p7", "p1", "p4", "p2"]);
     expect(hero.card.layout).toBe("hero+grid");
+    expect(onCard(withPhotoReplaced(hero, p7.id, seven.photos[2]))).toEqual([
+      "p3",
+      "p1",
+      "p4",
+      "p2",
+    ]);
   });
 });
 
@@ -127,6 +133,11 @@ describe("words", () => {
     });
     expect(named(null, "Quay", null).title).toBe("Tokyo");
     expect(named("Park", "Park", null).places).toEqual([]);
+  });
+
+  test("place names are shortened only when three lines cannot hold them", () => {
+    expect(placeWidth(Array(6).fill("1 Miradouro da Senhora do Monte"), 968)).toBe(968);
+    expect(placeWidth(Array(6).fill("x".repeat(60)), 968)).toBe(472);
   });
 
   test("line breaks after the fifth become spaces", () => {
@@ -175,7 +186,7 @@ describe("crops", () => {
     const portraits = read(
       ["10:00", "11:00"].map((time) => facts(time, time, { width: 3, height: 4 })),
     );
-    const { frames } = collageOf(contentOf(entryOf(portraits)), 1060);
+    const { frames } = collageOf(contentOf(entryOf(portraits)), 980);
     for (const { w, h } of frames)
       expect(cropLoss({ photo: 0.75, frame: w / h })).toBeLessThan(0.05);
   });

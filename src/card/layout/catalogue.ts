@@ -1,22 +1,10 @@
 import { aroundHero, inRows, sideBySide, topToBottom, type Family } from "./families";
 import { evenSizes, heroDominates, noneDwarfed, type Rule } from "./rules";
 
-/** Of the layouts that suit a count, the first is its default. */
-export const LAYOUT_IDS = [
-  "single",
-  "split",
-  "stacked",
-  "trio",
-  "hero+2",
-  "grid",
-  "hero+grid",
-] as const;
-
-export type LayoutId = (typeof LAYOUT_IDS)[number];
-
 export type Layout = { counts: number[]; family: Family; rule: Rule; hasHero?: boolean };
 
-export const LAYOUTS: Record<LayoutId, Layout> = {
+/** Of the layouts that suit a count, the first is its default. */
+const ENTRIES = {
   single: { counts: [1], family: inRows, rule: () => 0 },
   split: { counts: [2], family: sideBySide, rule: noneDwarfed },
   stacked: { counts: [2], family: topToBottom, rule: noneDwarfed },
@@ -24,7 +12,11 @@ export const LAYOUTS: Record<LayoutId, Layout> = {
   "hero+2": { counts: [3], family: aroundHero, rule: heroDominates, hasHero: true },
   grid: { counts: [4, 5, 6], family: inRows, rule: evenSizes },
   "hero+grid": { counts: [4, 5, 6], family: aroundHero, rule: heroDominates, hasHero: true },
-};
+} satisfies Record<string, Layout>;
+
+export type LayoutId = keyof typeof ENTRIES;
+export const LAYOUTS: Record<LayoutId, Layout> = ENTRIES;
+export const LAYOUT_IDS = Object.keys(ENTRIES) as LayoutId[];
 
 /** The default comes first. */
 export function layoutsFor(count: number): LayoutId[] {

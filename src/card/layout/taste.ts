@@ -10,8 +10,9 @@ export type Brief = {
 
 // Prices are in units of mean crop loss: 0.01 is worth one per cent of every photo.
 const DEEP_CROP = 2;
-const OBLONG_MAP = 0.1;
-const LARGE_MAP = 0.7;
+const OBLONG_MAP = 0.08;
+/** For each photo that it dwarfs. */
+const LARGE_MAP = 0.35;
 const SMALL_MAP = 0.4;
 const MAP_OFF_THE_FOOT = 0.008;
 const SMALL_HERO = 0.2;
@@ -51,7 +52,7 @@ function mapCost({ frames, map, height }: Collage, { width }: Brief): number {
   const fairShare = Math.max(MAP_UP_TO, 1 / (frames.length + 1));
   return (
     OBLONG_MAP * Math.log(map.w / map.h) ** 2 +
-    Math.max(0, LARGE_MAP * (share - fairShare), SMALL_MAP * (MAP_FROM - share)) +
+    Math.max(0, LARGE_MAP * frames.length * (share - fairShare), SMALL_MAP * (MAP_FROM - share)) +
     (map.y + map.h < height ? MAP_OFF_THE_FOOT : 0)
   );
 }

@@ -23,7 +23,9 @@ function bands(first: number) {
   return Array.from({ length: count }, band).join("");
 }
 
-export function AirmailEdge({ colours }: { colours: readonly [string, string] }) {
+type EdgeProps = { paper: string; colours: readonly [string, string] };
+
+export function AirmailEdge({ paper, colours }: EdgeProps) {
   const { px } = useCardUnits();
   const id = useId();
   const [innerWidth, innerHeight] = [width - 2 * AIRMAIL_EDGE, height - 2 * AIRMAIL_EDGE];
@@ -41,6 +43,7 @@ export function AirmailEdge({ colours }: { colours: readonly [string, string] })
           <Path d={rim} />
         </ClipPath>
       </Defs>
+      <Path d={rim} fill={paper} />
       <G clipPath={`url(#${id})`}>
         <Path d={bands(0)} fill={colours[0]} />
         <Path d={bands(2)} fill={colours[1]} />

@@ -22,12 +22,13 @@ const NUMBER_SIZE = 38;
 const NUMBER_INSET = 12;
 
 export function CardCollage({
-  content: { photos, material },
+  content: { photos, places, material },
   collage,
   drawPhoto,
   snapshot,
 }: Props) {
   const { px, place } = useCardUnits();
+  const numbered = photos.length > 1 && (collage.map !== null || places.length > 0);
   const tile = [styles.tile, { borderRadius: px(material === "none" ? 6 : 22) }];
   return (
     <>
@@ -38,7 +39,7 @@ export function CardCollage({
         return (
           <View key={photo.id} style={[tile, place(frame)]}>
             {drawPhoto(photo, frame, index)}
-            {photos.length > 1 && (
+            {numbered && (
               <View
                 style={[
                   styles.number,

@@ -27,7 +27,12 @@ export function CardGround({ content, look, backdrop }: Props) {
         </View>
       )}
       {material && (
-        <View style={[styles.layer, { inset: px(PANE_INSET), borderRadius: px(40) }]}>
+        <View
+          style={[
+            styles.layer,
+            airmail ? { inset: 0 } : { inset: px(PANE_INSET), borderRadius: px(40) },
+          ]}
+        >
           {/* A capture may miss this live blur; the backdrop and the tint are right without it. */}
           {material.blur > 0 && (
             <BlurView tint="dark" intensity={6} style={StyleSheet.absoluteFill} />
@@ -35,7 +40,7 @@ export function CardGround({ content, look, backdrop }: Props) {
           <View style={[StyleSheet.absoluteFill, { backgroundColor: material.tint }]} />
         </View>
       )}
-      {airmail && <AirmailEdge colours={airmail} />}
+      {airmail && <AirmailEdge paper={ground[1]} colours={airmail} />}
     </>
   );
 }

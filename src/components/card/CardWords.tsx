@@ -41,7 +41,7 @@ export function CardStory({ content: { places, note, style }, inks, width }: Pro
   return (
     <>
       {places.length > 0 && (
-        <View style={[styles.places, { columnGap: px(PLACE_GAP) }]}>
+        <View style={[styles.places, { columnGap: px(PLACE_GAP), marginTop: px(4) }]}>
           {places.map(({ name, numbers }) => (
             <CardText
               key={name}
@@ -65,7 +65,7 @@ export function CardStory({ content: { places, note, style }, inks, width }: Pro
           face={STYLES[style].italicNote ? "italic" : "text"}
           size={noteSize(note, width)}
           colour={inks.quiet}
-          style={{ marginTop: px(4) }}
+          style={{ marginTop: px(10) }}
         >
           {note}
         </CardText>

@@ -78,7 +78,7 @@ export function CardPreview({ content, room, onRoom, onCrop }: Props) {
   );
   const behind = content.material === "none" ? null : content.main;
   const backdrop = useTemporaryImage(
-    behind?.assetId ?? null,
+    behind && JSON.stringify([behind.assetId, behind.crop]),
     async () => behind && backdropOf(app, behind),
   );
 

@@ -41,9 +41,9 @@ export function CellsTab({ draft: { entry, content, isLocked, propose } }: { dra
           const value = stats[id];
           const shownIn = content.cells.findIndex((cell) => cell.id === id);
           const chosen = shownIn === slot;
-          const next = chosen
-            ? entry
-            : withCard(entry, { cells: withCell(entry.card.cells, slot, id) });
+          // A cell that is only standing in swaps like any other.
+          const cells = shownIn < 0 ? entry.card.cells : withCell(entry.card.cells, shownIn, id);
+          const next = chosen ? entry : withCard(entry, { cells: withCell(cells, slot, id) });
           const locked = !!value && isLocked(next);
           const detail = value ? format.stat(value) : t(`needs.${id}`);
           const name = dotted(t(`stats.${id}`), detail);

@@ -22,7 +22,7 @@ import { LeaveGuard } from "@/components/ui/LeaveGuard";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { TextButton } from "@/components/ui/TextButton";
-import { showToast } from "@/components/ui/toast";
+import { hideToast, showToast } from "@/components/ui/toast";
 import { TopBar } from "@/components/ui/TopBar";
 import { useApp } from "@/context/AppContext";
 import { useAction } from "@/hooks/useAction";
@@ -46,7 +46,8 @@ function Editor({ stored, isPro }: { stored: Entry; isPro: boolean }) {
   const [tab, setTab] = useState(TABS.find((id) => id === params.tab) ?? "photos");
   const [room, setRoom] = useState<number | null>(null);
   const [cropId, setCropId] = useState<string | null>(null);
-  const save = useAction(() => cardMaker.save(entry), { failure: t("editor.failed") });
+  const save = useAction(submit, { failure: t("editor.failed") });
+  const saved = save.result === "saved";
 
   const cropIndex = content.photos.findIndex(
     (photo) => photo.id === cropId && !gone.includes(photo),
@@ -59,11 +60,13 @@ function Editor({ stored, isPro }: { stored: Entry; isPro: boolean }) {
     showToast(message, { warns: true });
   }
 
-  function submit() {
+  async function submit() {
     Keyboard.dismiss();
-    if (hasOverlongWords(entry)) refuse("words", t("editor.overlong"));
-    else if (gone.length > 0) refuse("photos", t("editor.needsPhotos"));
-    else save.run();
+    if (hasOverlongWords(entry)) return refuse("words", t("editor.overlong"));
+    if (gone.length > 0) return refuse("photos", t("editor.needsPhotos"));
+    hideToast();
+    await cardMaker.save(entry);
+    return "saved";
   }
 
   return (
@@ -75,8 +78,8 @@ function Editor({ stored, isPro }: { stored: Entry; isPro: boolean }) {
           <TextButton
             kind="strong"
             label={t("common.save")}
-            busy={save.busy || save.done}
-            onPress={submit}
+            busy={save.busy || saved}
+            onPress={save.run}
           />
         }
       />
@@ -117,7 +120,7 @@ function Editor({ stored, isPro }: { stored: Entry; isPro: boolean }) {
         />
       )}
       <ResetWarning entry={stored} />
-      <LeaveGuard unsaved={draft.unsaved} saving={save.busy} saved={save.done} onSaved={goBack} />
+      <LeaveGuard unsaved={draft.unsaved} saving={save.busy} saved={saved} onSaved={goBack} />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import type { Draft } from "./useDraft";
 import { withPhotoMoved, withPhotoReplaced, withPhotoToggled } from "@/card/arrangement";
 import { withCard } from "@/card/edits";
 import type { Entry } from "@/card/model";
-import { photoLimit } from "@/card/plan";
+import { photoLimit, withinPlan } from "@/card/plan";
 import { PhotoThumb, thumbCorner } from "@/components/photos/PhotoThumb";
 import { Badge } from "@/components/ui/Badge";
 import { Copy } from "@/components/ui/Copy";
@@ -64,10 +64,12 @@ export function PhotosTab({ draft: { entry, content, isPro, isLocked, propose },
 
   if (entry.photos.length === 0) return <Copy tone="quiet">{t("editor.noPhotos")}</Copy>;
 
-  const afterPicking = (photo: OutingPhoto) =>
-    replaced && !photo.onCard
-      ? withPhotoReplaced(entry, replaced.id, photo)
-      : withPhotoToggled(entry, photo);
+  function afterPicking(photo: OutingPhoto) {
+    if (!replaced) return withPhotoToggled(entry, photo);
+    const swapped = photo.onCard ? entry : withPhotoReplaced(entry, replaced.id, photo);
+    return withinPlan(swapped, isPro);
+  }
+
   const spare = entry.photos.find(({ onCard }) => !onCard);
   const addingIsLocked = !!spare && isLocked(afterPicking(spare));
 

@@ -14,7 +14,9 @@ import { MAX_NOTE_LENGTH, MAX_PLACE_NAME_LENGTH } from "@/outing/model";
 // The sheet's input only lifts it over a phone's keyboard, and throws on blur in a browser.
 const input = Platform.select({ native: BottomSheetTextInput });
 
-export function WordsTab({ draft: { entry, content, propose } }: { draft: Draft }) {
+type Props = { draft: Draft };
+
+export function WordsTab({ draft: { entry, content, propose } }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   return (

@@ -10,7 +10,7 @@ import type { CardContent } from "@/card/content";
 import type { Collage } from "@/card/layout";
 import { mapTileOf, type MapTile } from "@/card/mapTile";
 import { CARD_SIZE } from "@/card/model";
-import { WHOLE_PHOTO, type LibraryPhoto } from "@/outing/model";
+import { aspectOf, type OutingPhoto } from "@/outing/model";
 import { quietly } from "@/utils/quietly";
 
 const SNAPSHOT_LIMIT_MS = 6000;
@@ -23,9 +23,12 @@ export async function snapshotOf({ maps, files, connectivity }: App, tile: MapTi
   return quietly(fileWithin(files, SNAPSHOT_LIMIT_MS, maps.snapshot(tile)));
 }
 
-export function backdropOf(app: App, photo: LibraryPhoto) {
+/** Made from the photo's crop, so that nothing the user cut away shows behind the card. */
+export function backdropOf(app: App, photo: OutingPhoto) {
   const uri = app.photoLibrary.uriOf(photo.assetId, "full");
-  return cutOut(app, uri, { ...photo, crop: WHOLE_PHOTO }, BACKDROP_SIZE);
+  const aspect = (aspectOf(photo) * photo.crop.w) / photo.crop.h;
+  const width = Math.max(BACKDROP_SIZE.width, BACKDROP_SIZE.height * aspect);
+  return cutOut(app, uri, photo, { width, height: width / aspect });
 }
 
 async function attempt(app: App, content: CardContent): Promise<string> {
