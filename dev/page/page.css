@@ -58,3 +58,13 @@
     overflow-y: auto;
   }
 }
+
+/* A browser scrolls a clipped view to show a focused control, which a phone never does. */
+.phone [style*="overflow: hidden"] {
+  overflow: clip !important;
+}
+
+/* Chromium mirrors a live blur inside a scaled view. A card is made to look right without it. */
+.phone [style*="backdrop-filter"] {
+  backdrop-filter: none !important;
+}

@@ -5,6 +5,11 @@ import { embeddedFontsOf } from "./embeddedFonts";
 import { temporaryUri } from "./objectUrls";
 import type { CardCapture } from "@/services/contracts/capture";
 
+/** The page's style sheet turns it off on screen, but does not reach the copy. */
+function dropLiveBlur(node: Node) {
+  if (node instanceof HTMLElement) node.style.backdropFilter = "none";
+}
+
 export const capture: CardCapture = {
   pixelRatio: 1,
   sourceFor: async (uri) => uri,
@@ -16,7 +21,11 @@ export const capture: CardCapture = {
       import("modern-screenshot"),
       embeddedFontsOf(view),
     ]);
-    const picture = await domToCanvas(view, { ...pixels, font: { cssText } });
+    const picture = await domToCanvas(view, {
+      ...pixels,
+      font: { cssText },
+      onCloneEachNode: dropLiveBlur,
+    });
     return temporaryUri(await drawJpeg(pixels, (pen) => pen.drawImage(picture, 0, 0)));
   },
 };

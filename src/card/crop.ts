@@ -1,7 +1,7 @@
 import type { Crop } from "@/outing/model";
 import { clamp } from "@/utils/numbers";
 
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 
 /** The shapes, as width over height, of a photo and of the frame that it fills. */
 export type Fit = { photo: number; frame: number };

@@ -15,7 +15,7 @@ const photoRow = photoSchema.extend({
 /** The outing exists, but its own row or its card's cannot be read. */
 export class DamagedEntryError extends Error {}
 
-export function touchOuting(sql: Writer, outingId: string) {
+function touchOuting(sql: Writer, outingId: string) {
   sql.touch(["outing", outingId]);
   sql.touch(["list"]);
 }

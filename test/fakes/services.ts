@@ -1,6 +1,6 @@
 import { createSignal } from "@/utils/signal";
 
-export function fakePhotoLibrary() {
+function fakePhotoLibrary() {
   const assets = new Map();
   const library = {
     assets,
@@ -26,7 +26,7 @@ export function fakePhotoLibrary() {
 }
 
 /** Set `answer` to return a name, return null, or throw. */
-export function fakePlaceNamer() {
+function fakePlaceNamer() {
   const namer = {
     spacingMs: 0,
     asked: [],
@@ -40,7 +40,7 @@ export function fakePlaceNamer() {
   return namer;
 }
 
-export function fakeBilling() {
+function fakeBilling() {
   const purchased = createSignal();
   const billing = {
     owned: false,
@@ -63,7 +63,7 @@ export function fakeBilling() {
 }
 
 /** Like the real task's registration, `isOn` outlives the app. */
-export function fakeLocation() {
+function fakeLocation() {
   const location = {
     access: "granted",
     isOn: false,
@@ -84,7 +84,7 @@ export function fakeLocation() {
   return location;
 }
 
-export function fakeFiles() {
+function fakeFiles() {
   const stored = new Map();
   return {
     stored,

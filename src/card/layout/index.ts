@@ -1,4 +1,3 @@
-export { GAP } from "./blocks";
 export { LAYOUT_IDS, LAYOUTS, layoutForCount, layoutsFor, type LayoutId } from "./catalogue";
 export type { Box, Collage } from "./place";
 export { layoutCard, type LayoutRequest } from "./search";

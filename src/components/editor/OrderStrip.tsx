@@ -1,17 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { PhotoThumb, thumbCorner } from "@/components/photos/PhotoThumb";
+import { PhotoThumb, thumbCorner, ThumbMark } from "@/components/photos/PhotoThumb";
 import { Badge } from "@/components/ui/Badge";
-import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/motion/Tappable";
 import { useSize } from "@/hooks/useSize";
 import { dotted } from "@/i18n/format";
 import type { OutingPhoto } from "@/outing/model";
-import { corner, palette, space } from "@/theme/tokens";
+import { space } from "@/theme/tokens";
 import { clamp } from "@/utils/numbers";
 
 type Props = {
@@ -77,11 +76,7 @@ export function OrderStrip({ photos, mainId, selectedId, onSelect, onMove }: Pro
                   ringed={photo.id === selectedId}
                 >
                   <Badge number={index + 1} style={thumbCorner} />
-                  {isMain && (
-                    <View style={styles.star}>
-                      <Icon name="star" size={13} />
-                    </View>
-                  )}
+                  {isMain && <ThumbMark icon="star" />}
                 </PhotoThumb>
               </Tappable>
             </View>
@@ -91,14 +86,3 @@ export function OrderStrip({ photos, mainId, selectedId, onSelect, onMove }: Pro
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  star: {
-    position: "absolute",
-    left: space.tight,
-    bottom: space.tight,
-    padding: 3,
-    borderRadius: corner.round,
-    backgroundColor: palette.scrim,
-  },
-});

@@ -27,7 +27,7 @@ function frameFor(positions: readonly Position[], size: Size, roomToGrow: boolea
   return { ...fitted, ...size, center };
 }
 
-/** A view in which the focused pin stands clear, or null if this one is as good as any. */
+/** A view in which the focused pin stands clear, or null if this one will do. */
 function frameToShow(focus: Position, pins: readonly Position[], view: MapFrame): MapFrame | null {
   const crowd = crowdAround(focus, pins, view);
   const closer = frameFor(crowd, { width: view.width, height: view.height }, false);

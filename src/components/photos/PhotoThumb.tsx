@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Copy } from "@/components/ui/Copy";
-import { Icon } from "@/components/ui/Icon";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { Spinner } from "@/components/ui/Spinner";
 import { useApp } from "@/context/AppContext";
 import { usePhotoStatus } from "@/hooks/usePhotoStatus";
@@ -21,6 +21,14 @@ type Props = {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
+
+export function ThumbMark({ icon }: { icon: IconName }) {
+  return (
+    <View style={styles.mark}>
+      <Icon name={icon} size={14} />
+    </View>
+  );
+}
 
 /** A square thumbnail that says when its photo is in the cloud, on its way, or gone. */
 export function PhotoThumb({ photo, wanted = false, compact, ringed, style, children }: Props) {
@@ -45,11 +53,7 @@ export function PhotoThumb({ photo, wanted = false, compact, ringed, style, chil
       ) : (
         status !== "unavailable" && <Icon name="photo" tone="quiet" />
       )}
-      {status === "inCloud" && (
-        <View style={styles.cloud}>
-          <Icon name="cloud" size={15} />
-        </View>
-      )}
+      {status === "inCloud" && <ThumbMark icon="cloud" />}
       {status !== "ready" && status !== "inCloud" && (
         <View style={[styles.layer, styles.centred, styles.dimmed]}>
           {status === "downloading" ? (
@@ -82,7 +86,7 @@ const styles = StyleSheet.create({
   dimmed: { backgroundColor: palette.scrim },
   words: { fontSize: 10, lineHeight: 12 },
   ring: { borderWidth: 3, borderColor: palette.accent, borderRadius: corner.thumb },
-  cloud: {
+  mark: {
     position: "absolute",
     left: space.tight,
     bottom: space.tight,

@@ -49,7 +49,10 @@ function StopRowBody({ stop, selected, onSelect, onPlace, onOptions }: Props) {
             {nameOf(stop)}
           </Copy>
           <Copy as="figure" tone="quiet">
-            {dotted(timeOf(stop), fromPreviousM !== null && format.step(fromPreviousM))}
+            {dotted(
+              timeOf(stop),
+              fromPreviousM !== null && fromPreviousM >= 1 && format.step(fromPreviousM),
+            )}
           </Copy>
           {caution !== "" && (
             <Copy as="small" tone="accent">
