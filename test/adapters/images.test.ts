@@ -9,7 +9,6 @@ import {
   viewShot,
 } from "../support/native";
 
-import { WHOLE_PHOTO } from "@/outing/model";
 import { cutOut } from "@/services/cutOut";
 import { capture } from "@/services/device/capture";
 import { coverPicker } from "@/services/device/coverPicker";
@@ -74,7 +73,7 @@ test("a library photo can be cut out and kept, with no bitmap left open", async 
   const cut = await cutOut(
     { files, capture },
     source,
-    { ...size, crop: WHOLE_PHOTO },
+    { ...size, crop: { x: 0, y: 0.5, w: 1, h: 0.5 } },
     { width: 600, height: 400 },
   );
   await files.keep(cut, "cut.jpg");
