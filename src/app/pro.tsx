@@ -1,1 +1,2 @@
 export { ProScreen as default } from "@/components/pro/ProScreen";
+export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";

@@ -1,1 +1,2 @@
 export { RecordingScreen as default } from "@/components/recording/RecordingScreen";
+export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";

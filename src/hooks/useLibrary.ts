@@ -3,7 +3,7 @@ import { useRef } from "react";
 
 import { useApp } from "@/context/AppContext";
 import type { Outing } from "@/outing/model";
-import { readLibraryPage } from "@/services/libraryPages";
+import { readLibraryPage, readPageUpTo } from "@/services/libraryPages";
 
 const PAGE_SIZE = 80;
 const MOST_WALK_PHOTOS = 500;
@@ -23,13 +23,16 @@ export function usePhotoAccess() {
   });
 }
 
-/** The library, newest first and a page at a time, from `to` backwards. */
-export function useLibraryPages(to: number | undefined) {
+/** The library, newest first and a page at a time, from a month backwards. */
+export function useLibraryPages(month: number | null) {
   const app = useApp();
   return useInfiniteQuery({
-    queryKey: ["library", "pages", to],
+    queryKey: ["library", "pages", month],
     initialPageParam: 0,
-    queryFn: ({ pageParam }) => readLibraryPage(app, { offset: pageParam, limit: PAGE_SIZE, to }),
+    queryFn: ({ pageParam }) => {
+      const page = { offset: pageParam, limit: PAGE_SIZE };
+      return month === null ? readLibraryPage(app, page) : readPageUpTo(app, month, page);
+    },
     getNextPageParam: ({ next }) => next,
     gcTime: 0,
   });

@@ -2,7 +2,7 @@ import type { App } from "./app";
 import type { PhotoPage } from "./contracts/photoLibrary";
 import { readPhotos } from "./photoReader";
 import { realTime } from "@/outing/captureTime";
-import { MINUTE_MS, type Moment } from "@/outing/localTime";
+import { localMonthOf, MINUTE_MS, monthStart, type Moment } from "@/outing/localTime";
 import type { LibraryPhoto } from "@/outing/model";
 
 /** A listed photo with its time by the clocks of the place where it was taken. */
@@ -51,4 +51,18 @@ export async function readLibraryPage(app: App, page: PhotoPage) {
   const photos = (await Promise.all(runs.map((run) => dateRun(app, run)))).flat();
   const isLast = listed.length < page.limit && photos.length === listed.length;
   return { photos, next: isLast ? null : page.offset + photos.length };
+}
+
+/** A page of the photos up to the end of a local month, wherever each was taken. */
+export async function readPageUpTo(
+  app: App,
+  month: number,
+  page: PhotoPage,
+): ReturnType<typeof readLibraryPage> {
+  // The month ends last at UTC−12.
+  const to = monthStart(month + 1).at + 12 * 60 * MINUTE_MS;
+  const { photos, next } = await readLibraryPage(app, { ...page, to });
+  const within = photos.filter(({ moment }) => moment && localMonthOf(moment) <= month);
+  if (within.length > 0 || next === null) return { photos: within, next };
+  return readPageUpTo(app, month, { ...page, offset: next });
 }

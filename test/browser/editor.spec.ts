@@ -134,6 +134,8 @@ test("C4: with a photo gone, the card and path still show, and the photo can be 
 }) => {
   await app.open();
   await app.create(samples("lisbon", 1, 4, 5, 6, 7));
+  await app.set("photo-access", "refused");
+  await expect(app.control("Open Settings")).toBeVisible();
   await app.set("photo-access", "limited");
   await expect(app.id("strip-lisbon-01.jpg")).toContainText("Unavailable");
   await expect(app.cardImage).toBeVisible();

@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import sharp from "sharp";
 
 import { expect, makePhoto, samples, test } from "./fixtures";
+import { drive } from "../../scripts/browser/driver";
 
 const taken = (time, position?) => ({ time: `2026:03:01 ${time}:00`, position });
 const optionsOf = (app, name) =>
@@ -193,4 +194,29 @@ test("a link to a deleted outing, or to nothing, has a way on", async ({ app }) 
     await app.tap("Go to Home");
     await expect(app.text("No outings yet")).toBeVisible();
   }
+});
+
+test("an unexpected error shows a screen from which one can retry or go home", async ({ page }) => {
+  const app = drive(page);
+  await app.open({ switches: { offline: true } });
+  await app.create(samples("lisbon", 1));
+  // Only maps use this, so Home goes on working.
+  const breakMaps = (broken) =>
+    page.evaluate((fails) => {
+      window.asinh ??= Math.asinh;
+      Math.asinh = fails ? null : window.asinh;
+    }, broken);
+
+  await breakMaps(true);
+  await app.tap("Edit card");
+  await expect(app.text("Something went wrong")).toBeVisible();
+  await breakMaps(false);
+  await app.tap("Retry");
+  await expect(app.id("card-map")).toBeVisible();
+  await app.tap("Cancel");
+  await app.tap("Back");
+  await breakMaps(true);
+  await app.id("outing-tile").click();
+  await app.tap("Go to Home");
+  await expect(app.id("outing-tile")).toHaveCount(1);
 });

@@ -10,8 +10,9 @@ function fakePhotoLibrary() {
       if (!assets.has(assetId)) throw new Error("unreadable");
       return assets.get(assetId);
     },
-    listPage: async ({ offset, limit }) =>
+    listPage: async ({ offset, limit, to = Infinity }) =>
       [...assets.values()]
+        .filter(({ libraryTime }) => libraryTime <= to)
         .sort((a, b) => b.libraryTime - a.libraryTime)
         .slice(offset, offset + limit),
     find: async (assetId) => assets.get(assetId) ?? null,

@@ -2,7 +2,7 @@ import { facts, namesOf, walkFacts } from "../support/photos";
 import { startApp } from "../support/testApp";
 import { groupByDay } from "@/components/picker/gridRows";
 import { placedAt } from "@/outing/photoEdits";
-import { readLibraryPage } from "@/services/libraryPages";
+import { readLibraryPage, readPageUpTo } from "@/services/libraryPages";
 import { readPhotos } from "@/services/photoReader";
 import { createSelection } from "@/stores/selection";
 
@@ -70,4 +70,15 @@ test("a sparse library is paged with few reads at a time, and no photo is missed
     offset = next;
   }
   expect(sizes).toEqual([16, 16, 8]);
+});
+
+test("a jump to a month ends where that month ended for the photos", async () => {
+  const { app, phone } = await startApp();
+  for (const time of ["05-31T14:00", "05-31T23:30", "06-01T00:10", "06-01T00:20"]) {
+    phone.photoLibrary.add(
+      facts(time, null, { libraryTime: Date.parse(`2024-${time}-07:00`), offsetTag: "-07:00" }),
+    );
+  }
+  const { photos } = await readPageUpTo(app, 2024 * 12 + 4, { offset: 0, limit: 2 });
+  expect(namesOf(photos)).toEqual(["05-31T23:30", "05-31T14:00"]);
 });

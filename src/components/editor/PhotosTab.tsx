@@ -10,6 +10,7 @@ import { withCard } from "@/card/edits";
 import type { Entry } from "@/card/model";
 import { photoLimit, withinPlan } from "@/card/plan";
 import { PhotoThumb, thumbCorner } from "@/components/photos/PhotoThumb";
+import { WithheldNotice } from "@/components/photos/WithheldNotice";
 import { Badge } from "@/components/ui/Badge";
 import { Copy } from "@/components/ui/Copy";
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -82,12 +83,13 @@ export function PhotosTab({ draft: { entry, content, isPro, isLocked, propose },
 
   function actionsFor(photo: OutingPhoto) {
     const index = photos.indexOf(photo);
-    const change = (icon: IconName, label: string, next: Entry | false) => (
+    const change = (icon: IconName, label: string, next: Entry | false, repeats = false) => (
       <ToolButton
         icon={icon}
         label={label}
         locked={next && isLocked(next)}
         disabled={!next}
+        repeats={repeats}
         onPress={() => {
           select(photo.id);
           if (next) propose(next);
@@ -117,8 +119,8 @@ export function PhotosTab({ draft: { entry, content, isPro, isLocked, propose },
               t("editor.makeMain"),
               photo !== main && withCard(entry, { mainPhotoId: photo.id }),
             )}
-            {change("left", t("editor.moveEarlier"), moved(index - 1))}
-            {change("right", t("editor.moveLater"), moved(index + 1))}
+            {change("left", t("editor.moveEarlier"), moved(index - 1), true)}
+            {change("right", t("editor.moveLater"), moved(index + 1), true)}
           </>
         )}
       </Row>
@@ -127,6 +129,7 @@ export function PhotosTab({ draft: { entry, content, isPro, isLocked, propose },
 
   return (
     <>
+      {gone.length > 0 && <WithheldNotice />}
       <Section title={t("editor.onCard", { chosen: photos.length, limit })}>
         <OrderStrip
           photos={photos}

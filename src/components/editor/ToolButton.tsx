@@ -13,19 +13,19 @@ type Props = {
   active?: boolean;
   locked?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
 };
 
-export function ToolButton({ icon, label, onPress, active, locked, disabled }: Props) {
+export function ToolButton({ icon, label, active, locked, ...rest }: Props) {
   const { t } = useTranslation();
   const tone = active ? "accent" : "text";
   return (
     <Tappable
       aria-label={locked ? t("common.locked", { name: label }) : label}
-      disabled={disabled}
-      onPress={onPress}
+      {...rest}
       style={styles.button}
     >
-      <View style={[styles.face, disabled && styles.disabled]}>
+      <View style={[styles.face, rest.disabled && styles.disabled]}>
         <Icon name={locked ? "lock" : icon} size={22} tone={locked ? "accent" : tone} />
         <Copy as="badge" tone={tone} maxFontSizeMultiplier={2}>
           {label}

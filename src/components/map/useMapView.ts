@@ -5,8 +5,8 @@ import { fitFrame, project, unproject, type MapFrame, type Size } from "@/outing
 import { crowdAround } from "@/outing/mapMarks";
 
 /** Keeps pins clear of the edges, and of the mode switch that lies over the map. */
-const PADDING = 34;
-const TOP_CLEARANCE = 40;
+const PADDING = 28;
+const TOP_CLEARANCE = 52;
 
 function isInView(frame: MapFrame, position: Position) {
   const { x, y } = project(frame, position);

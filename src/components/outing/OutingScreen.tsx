@@ -11,6 +11,7 @@ import { WithEntry } from "./WithEntry";
 import { cardPhotosOf } from "@/card/arrangement";
 import type { Entry } from "@/card/model";
 import { SavedCard, useCardImage } from "@/components/card/SavedCard";
+import { WithheldNotice } from "@/components/photos/WithheldNotice";
 import { Copy } from "@/components/ui/Copy";
 import { grow, Panel, Row, Section } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/motion/Tappable";
@@ -72,6 +73,7 @@ function Outing({ entry }: { entry: Entry }) {
         {entry.photos.length > 0 && !card.mainPhotoId && (
           <Notice message={t("outing.noneOnCard")} />
         )}
+        {photoGone && <WithheldNotice />}
         <RouteAndPhotos entry={entry} />
         <Section title={t("outing.numbers")}>
           <StatsPanel entry={entry} />

@@ -12,15 +12,15 @@ import { MAX_OUTING_PHOTOS } from "@/outing/model";
 import type { DatedPhoto } from "@/services/libraryPages";
 
 type Props = {
-  /** The latest time to show; undefined for the whole library. */
-  to: number | undefined;
+  /** The latest month to show; null for the whole library. */
+  month: number | null;
 };
 
-export function LibraryGrid({ to }: Props) {
+export function LibraryGrid({ month }: Props) {
   const { t } = useTranslation();
   const { outing, selection } = usePhotoFlow();
-  const walk = useWalkPhotos(to === undefined ? outing : null);
-  const library = useLibraryPages(to);
+  const walk = useWalkPhotos(month === null ? outing : null);
+  const library = useLibraryPages(month);
   const groupsIn = useCallback(
     (data?: { pages: { photos: DatedPhoto[] }[] }) =>
       groupByDay(walk.data ?? [], data?.pages.flatMap(({ photos }) => photos) ?? []),

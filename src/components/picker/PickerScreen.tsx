@@ -18,17 +18,12 @@ import { usePhotoFlow, useSelected } from "@/context/PhotoFlowContext";
 import { useAction } from "@/hooks/useAction";
 import { useFormat } from "@/hooks/useFormat";
 import { usePhotoAccess } from "@/hooks/useLibrary";
-import { localDayOf, localMonthOf, MINUTE_MS, monthStart } from "@/outing/localTime";
+import { localDayOf, localMonthOf, monthStart } from "@/outing/localTime";
 import { MAX_OUTING_PHOTOS, momentOf, type Outing } from "@/outing/model";
 import type { Clock } from "@/services/contracts/system";
 import { onPhone } from "@/services/systemClock";
 import { space } from "@/theme/tokens";
 import { quietly } from "@/utils/quietly";
-
-function lastInstantOf(month: number, clock: Clock) {
-  const { at } = monthStart(month + 1);
-  return at - clock.offsetMinAt(at) * MINUTE_MS - 1;
-}
 
 /** An older photo outing opens the picker at its own month. */
 function openingMonth(outing: Outing | null, clock: Clock) {
@@ -135,10 +130,7 @@ export function PickerScreen() {
             />
           )}
           <Fill>
-            <LibraryGrid
-              key={month}
-              to={month === null ? undefined : lastInstantOf(month, clock)}
-            />
+            <LibraryGrid key={month} month={month} />
           </Fill>
           <Tally />
         </>

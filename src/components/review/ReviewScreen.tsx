@@ -8,6 +8,7 @@ import { StopMenu } from "./StopMenu";
 import { StopRow } from "./StopRow";
 import { useSelectionNames } from "./useSelectionNames";
 import { PathMap } from "@/components/map/PathMap";
+import { WithheldNotice } from "@/components/photos/WithheldNotice";
 import { Copy } from "@/components/ui/Copy";
 import { Fill } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
@@ -30,7 +31,6 @@ import { sum } from "@/utils/numbers";
 
 function Cautions() {
   const { t } = useTranslation();
-  const { system } = useApp();
   const { picked, photos } = useSelected((state) => state);
   const { selection } = usePhotoFlow();
   const withheld = useWithheld();
@@ -45,20 +45,9 @@ function Cautions() {
     ({ assetId }) => !photos.some((photo) => photo.assetId === assetId),
   );
   const names = unreadable.map(({ fileName }) => fileName).join(", ");
-  const openSettings = {
-    label: t("common.openSettings"),
-    onPress: () => void system.openSettings(),
-  };
   return (
     <>
-      {withheld && (
-        <Notice
-          warns
-          message={t(hidden ? "review.positionsHidden" : "picker.refusedTitle")}
-          action={openSettings}
-          style={styles.above}
-        />
-      )}
+      <WithheldNotice style={styles.above} />
       {unreadable.length > 0 && (
         <Notice
           warns

@@ -1,1 +1,2 @@
 export { OutingScreen as default } from "@/components/outing/OutingScreen";
+export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
