@@ -18,7 +18,7 @@ for (const [name, series] of Object.entries(expected.series ?? {})) {
     await app.choose(
       [1, 0].flatMap((odd) => series.order.filter((_, index) => index % 2 === odd)).reverse(),
     );
-    expect(await app.stops()).toEqual(series.order);
+    await expect.poll(app.stops).toEqual(series.order);
     await expect(app.text("No location")).toHaveCount(series.noLocation.length);
     for (const file of series.noLocation)
       await expect(app.id(`stop-${file}`)).toContainText("No location");

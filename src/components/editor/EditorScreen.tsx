@@ -99,7 +99,8 @@ function Editor({ stored, isPro }: { stored: Entry; isPro: boolean }) {
             />
           }
         >
-          {tab === "photos" && <PhotosTab draft={draft} onCrop={setCropId} />}
+          {/* The preview is laid out first, so that fifty thumbnails never hold it up. */}
+          {tab === "photos" && room !== null && <PhotosTab draft={draft} onCrop={setCropId} />}
           {tab === "layout" && room !== null && <LayoutTab draft={draft} room={room} />}
           {tab === "style" && <StyleTab draft={draft} />}
           {tab === "words" && <WordsTab draft={draft} />}

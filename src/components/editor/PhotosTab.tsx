@@ -18,6 +18,7 @@ import { Row, Section } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/motion/Tappable";
 import { showToast } from "@/components/ui/toast";
 import { useGonePhotos, usePhotoStatus } from "@/hooks/usePhotoStatus";
+import { useTopFirst } from "@/hooks/useTopFirst";
 import { dotted } from "@/i18n/format";
 import type { OutingPhoto } from "@/outing/model";
 import { corner, palette, space } from "@/theme/tokens";
@@ -61,6 +62,7 @@ export function PhotosTab({ draft: { entry, content, isPro, isLocked, propose },
   const [replacedId, setReplacedId] = useState<string | null>(null);
   const selected = photos.find(({ id }) => id === selectedId) ?? gone[0] ?? photos[0];
   const replaced = selected?.id === replacedId ? selected : null;
+  const candidates = useTopFirst(entry.photos);
   const limit = photoLimit(isPro);
 
   if (entry.photos.length === 0) return <Copy tone="quiet">{t("editor.noPhotos")}</Copy>;
@@ -142,7 +144,7 @@ export function PhotosTab({ draft: { entry, content, isPro, isLocked, propose },
       </Section>
       <Section title={t(replaced ? "editor.chooseReplacement" : "editor.fromOuting")}>
         <View style={styles.candidates}>
-          {entry.photos.map((photo) => (
+          {candidates.map((photo) => (
             <Candidate
               key={photo.id}
               photo={photo}

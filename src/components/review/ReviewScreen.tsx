@@ -21,6 +21,7 @@ import { useApp } from "@/context/AppContext";
 import { usePhotoFlow, useSelected } from "@/context/PhotoFlowContext";
 import { useFormat } from "@/hooks/useFormat";
 import { useWithheld } from "@/hooks/useLibrary";
+import { useTopFirst } from "@/hooks/useTopFirst";
 import { dotted } from "@/i18n/format";
 import { momentOf } from "@/outing/model";
 import { pathLengthOf, spanOf } from "@/outing/stats";
@@ -95,6 +96,7 @@ export function ReviewScreen() {
   const { target, outing, finish } = usePhotoFlow();
   const photos = useSelected((state) => state.photos);
   const stops = useMemo(() => timelineOf(photos), [photos]);
+  const rows = useTopFirst(stops);
   const list = useRef<ScrollView>(null);
   const heights = useRef(new Map<string, number>());
   const [selectedId, select] = useState<string | null>(null);
@@ -136,7 +138,7 @@ export function ReviewScreen() {
           />
           <Summary />
           <ScrollView ref={list}>
-            {stops.map((stop, index) => (
+            {rows.map((stop, index) => (
               <View
                 key={stop.photo.id}
                 onLayout={({ nativeEvent }) =>
