@@ -123,12 +123,12 @@ test("offline, a cloud photo counts for the path but cannot go on the card; name
   await expect(app.id("stat-routeLength")).toBeVisible();
   await expect(app.id("stat-places")).toHaveCount(0);
   await app.tap("Edit card");
-  await app.id("pick-amsterdam-07.jpg").click();
+  await app.tap(/amsterdam-07/, "checkbox");
   await expect(app.id(/^order-/)).toHaveCount(1);
   expect(await app.page.evaluate(() => window.ambletDev.calls.download)).toBe(0);
 
   await app.set("offline", false);
-  await app.id("pick-amsterdam-07.jpg").click();
+  await app.tap(/amsterdam-07/, "checkbox");
   await app.finish("Save");
   await expect(app.id("stat-photos")).toHaveText("2");
   await expect(app.id("stat-places")).toHaveText("2");
@@ -175,11 +175,11 @@ test("P3: hidden positions are named as the cause, and appear once they are allo
 }) => {
   await app.open({ switches: { "photo-access": "no-positions" } });
   await app.tap("Create from Photos");
-  await app.choose(samples("lisbon", 1, 2));
+  await app.choose(samples("lisbon", 1, 3));
   await expect(app.text(/no access to media locations/)).toBeVisible();
   await app.tap("Open Settings");
   await app.set("photo-access", "full");
-  await expect(app.id("stop-lisbon-02.jpg")).toContainText(/\+\d+ m/);
+  await expect(app.id("stop-lisbon-03.jpg")).toContainText(/\+\d+ m/);
 });
 
 test("a link to a deleted outing, or to nothing, has a way on", async ({ app }) => {

@@ -40,6 +40,7 @@ const Tile = memo(function Tile({ photo }: { photo: DatedPhoto }) {
       role="checkbox"
       aria-checked={number > 0}
       aria-label={dotted(photo.moment && format.time(photo.moment), photo.fileName)}
+      repeats
       onPress={toggle}
     >
       <PhotoThumb photo={photo} style={styles.square}>

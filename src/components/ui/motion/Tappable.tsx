@@ -13,7 +13,7 @@ import { quietly } from "@/utils/quietly";
 
 type Props = Omit<PressableProps, "style" | "onPress" | "onPressIn" | "onPressOut"> & {
   onPress: () => void;
-  /** Meant to be tapped again and again, as a stepper is. */
+  /** Opens nothing, so it may be tapped again at once, as a stepper is. */
   repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 };
@@ -38,7 +38,7 @@ export function Tappable({ style, onPress, repeats, ...rest }: Props) {
       {...rest}
       onPressIn={() => depth.set(withSpring(1, springs.touch))}
       onPressOut={() => depth.set(withSpring(0, springs.touch))}
-      onPress={repeats ? press : singleTap(press)}
+      onPress={singleTap(press, repeats)}
       style={[style, pressed]}
     />
   );
