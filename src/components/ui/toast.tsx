@@ -28,7 +28,7 @@ function drawToast({ text1 = "", isVisible, props: { action, warns } }: ToastCon
         message={text1}
         warns={warns}
         action={action && { ...action, onPress }}
-        style={styles.toast}
+        style={[styles.toast, !action && styles.passive]}
       />
     )
   );
@@ -43,4 +43,6 @@ export function ToastHost({ top }: { top?: number }) {
 
 const styles = StyleSheet.create({
   toast: { width: "90%", borderColor: palette.outline, boxShadow: `0 6px 20px ${palette.scrim}` },
+  // It slides in across the top bar, where it would take a tap meant for Back or Save.
+  passive: { pointerEvents: "none" },
 });
