@@ -9,6 +9,7 @@ import type { Entry } from "@/card/model";
 import { changeEntry, readEntry } from "@/db/entries";
 import { upsert } from "@/db/rows";
 import { MINUTE_MS } from "@/outing/localTime";
+import { settleOffsets } from "@/outing/captureTime";
 import { openApp, type App } from "@/services/app";
 import { lookUpNames } from "@/services/names/nameOuting";
 import { completeOuting, createPhotoOuting } from "@/services/outings";
@@ -23,10 +24,11 @@ const COPIES_PER_STATEMENT = 50;
 
 /** Goes through the app's own flows, as if the user had picked the photos. */
 async function createEntry(app: App, { samples, note }: (typeof SAMPLE_WALKS)[number]) {
-  const { photos } = await readPhotos(
+  const read = await readPhotos(
     app,
     samples.map((sample) => sampleAsset(sample).facts),
   );
+  const photos = settleOffsets(read.photos);
   // Named first, or each batch of late names would redraw the card.
   const named = photos.map(
     async (photo) => (await lookUpNames(app, photo, false))?.(photo) ?? photo,

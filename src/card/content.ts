@@ -54,6 +54,9 @@ export function contentOf(entry: Entry) {
 
 export type CardContent = ReturnType<typeof contentOf>;
 
+/** The photo that the card's material lies over, if it has one. */
+export const photoBehind = ({ material, main }: CardContent) => (material === "none" ? null : main);
+
 /** Differs whenever the drawn card would. */
 export const drawnKeyOf = ({ photos, main, autoTitle, ...rest }: CardContent) =>
   JSON.stringify([

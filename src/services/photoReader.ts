@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 import pTimeout from "p-timeout";
 
 import type { App } from "./app";
-import { photoFromFacts, realTime, settleOffsets } from "@/outing/captureTime";
+import { photoFromFacts, realTime } from "@/outing/captureTime";
 import { photoSchema, type LibraryPhoto } from "@/outing/model";
 import { quietly } from "@/utils/quietly";
 
@@ -20,7 +20,7 @@ export async function readPhotos({ photoLibrary, clock }: App, picked: readonly 
   };
   const results = await Promise.all(picked.map((listed) => quietly(queue(read, listed))));
   return {
-    photos: settleOffsets(results.filter((photo) => photo !== null)),
+    photos: results.filter((photo) => photo !== null),
     unreadable: picked.filter((_, index) => !results[index]),
   };
 }

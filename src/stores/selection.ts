@@ -36,9 +36,7 @@ export function createSelection(read: Read, held: readonly OutingPhoto[]) {
     store.getState().picked.some((picked) => picked.assetId === assetId);
 
   async function readEach(fresh: readonly LibraryPhoto[]) {
-    // One by one, so that none keeps an offset borrowed from a photo that is later deselected.
-    const results = await Promise.all(fresh.map((listed) => read([listed])));
-    for (const photo of results.flatMap(({ photos }) => photos)) {
+    for (const photo of (await read(fresh)).photos) {
       if (!known.has(photo.assetId)) known.set(photo.assetId, photo);
     }
     choose();

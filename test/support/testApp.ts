@@ -3,6 +3,7 @@ import { fakePhone } from "../fakes/services";
 import { collageOf } from "@/card/collage";
 import { openDatabase } from "@/db/database";
 import { readEntry } from "@/db/entries";
+import { settleOffsets } from "@/outing/captureTime";
 import { cardMakerOf } from "@/services/cards/cardMaker";
 import { stageOf } from "@/services/cards/stage";
 import { completeOuting, createPhotoOuting } from "@/services/outings";
@@ -36,7 +37,7 @@ export async function startApp(phone = fakePhone(), connection = sqliteConnectio
 
   async function begin(list) {
     list.forEach(phone.photoLibrary.add);
-    return createPhotoOuting(app, (await readPhotos(app, list)).photos);
+    return createPhotoOuting(app, settleOffsets((await readPhotos(app, list)).photos));
   }
 
   return {

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { LOOKS, type Look } from "@/card/catalogue";
 import { collageOf, sizeOf } from "@/card/collage";
-import type { CardContent } from "@/card/content";
+import { photoBehind, type CardContent } from "@/card/content";
 import { fitCrop } from "@/card/crop";
 import type { Box } from "@/card/layout";
 import { mapTileOf } from "@/card/mapTile";
@@ -76,7 +76,7 @@ export function CardPreview({ content, room, onRoom, onCrop }: Props) {
     async () => tile && snapshotOf(app, tile),
     SNAPSHOT_DELAY_MS,
   );
-  const behind = content.material === "none" ? null : content.main;
+  const behind = photoBehind(content);
   const backdrop = useTemporaryImage(
     behind && JSON.stringify([behind.assetId, behind.crop]),
     async () => behind && backdropOf(app, behind),

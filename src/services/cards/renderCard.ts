@@ -6,7 +6,7 @@ import { stageOf, type CutImages, type StagedCard } from "./stage";
 import type { App } from "../app";
 import { cutOut, fileWithin } from "../cutOut";
 import { sizeOf } from "@/card/collage";
-import type { CardContent } from "@/card/content";
+import { photoBehind, type CardContent } from "@/card/content";
 import type { Collage } from "@/card/layout";
 import { mapTileOf, type MapTile } from "@/card/mapTile";
 import { CARD_SIZE } from "@/card/model";
@@ -63,7 +63,7 @@ async function attempt(app: App, content: CardContent): Promise<string> {
       const uri = photoLibrary.uriOf(photo.assetId, "full");
       if (frame) photos.push(await scrap(cutOut(app, uri, photo, sizeOf(frame))));
     }
-    const behind = content.material === "none" ? null : content.main;
+    const behind = photoBehind(content);
     const backdrop = behind && (await scrap(backdropOf(app, behind)));
     const view = await show<View>({ photos, backdrop, map: await map }, (onShown) => ({ onShown }));
     await app.system.whenInFront();
